@@ -1,0 +1,19 @@
+import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
+
+import type { Services } from './types';
+
+const ServicesContext = createContext<Services | null>(null);
+
+type ServicesProviderProps = PropsWithChildren<{ services: Services }>;
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices was called outside a ServicesProvider');
+  }
+  return services;
+}

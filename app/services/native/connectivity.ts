@@ -1,0 +1,8 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { Connectivity } from '../types';
+
+export const connectivity: Connectivity = {
+  // `isConnected` is null while the state is unknown, which must not block requests.
+  subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected ?? true)),
+};

@@ -1,0 +1,26 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+
+import type { Services } from '../types';
+import { hasMapProvider, serverUrl } from './buildConfig';
+import { connectivity } from './connectivity';
+import { getDeviceLocale } from './locale';
+import { location } from './location';
+import { PinMap } from './PinMap';
+import { secureStorage } from './secureStorage';
+
+export const nativeServices: Services = {
+  serverUrl,
+  secureStorage,
+  keyValueStorage: createAsyncStorage('anjeer'),
+  connectivity,
+  locale: getDeviceLocale(),
+  location,
+  links: {
+    openUrl: (url) => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
+  },
+  hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  PinMap: hasMapProvider ? PinMap : null,
+};

@@ -1,0 +1,4 @@
+export { createFakeConnectivity, type FakeConnectivity } from './connectivity';
+export { SETTINGS_URL } from './links';
+export { createFakeServices, FAKE_COORDINATES, type FakeServices } from './services';
+export { createMemoryStorage } from './storage';

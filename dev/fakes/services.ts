@@ -1,0 +1,32 @@
+import type { Coordinates, Services } from '@/services';
+
+import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
+import { FakePinMap } from './FakePinMap';
+import { createFakeLinks, type FakeLinks } from './links';
+import { createMemoryStorage } from './storage';
+
+export const FAKE_COORDINATES: Coordinates = { lat: 28.6577, lng: 77.2206 };
+
+/** `Services` with the controls that tests use to script and observe the device. */
+export interface FakeServices extends Services {
+  connectivity: FakeConnectivity;
+  links: FakeLinks;
+}
+
+export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
+  return {
+    // Port 0 accepts no connections, so a test cannot reach a development server by accident.
+    serverUrl: 'http://127.0.0.1:0',
+    secureStorage: createMemoryStorage(),
+    keyValueStorage: createMemoryStorage(),
+    connectivity: createFakeConnectivity(),
+    locale: { languageTag: 'en-IN', currency: 'INR', timeZone: 'Asia/Kolkata' },
+    location: {
+      getCurrentPosition: async () => ({ status: 'granted', coordinates: FAKE_COORDINATES }),
+    },
+    links: createFakeLinks(),
+    hideSplashScreen: () => Promise.resolve(),
+    PinMap: FakePinMap,
+    ...overrides,
+  };
+}
