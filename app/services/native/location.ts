@@ -24,7 +24,10 @@ function readPosition(): Promise<PositionResult> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
-        resolve({ status: 'granted', coordinates: { lat: coords.latitude, lng: coords.longitude } }),
+        resolve({
+          status: 'granted',
+          coordinates: { lat: coords.latitude, lng: coords.longitude },
+        }),
       ({ code }) =>
         resolve({ status: code === PositionError.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
       { enableHighAccuracy: true, timeout: POSITION_TIMEOUT_MS, maximumAge: POSITION_MAX_AGE_MS },
