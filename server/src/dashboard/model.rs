@@ -1,0 +1,21 @@
+use chrono::NaiveDate;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::orders::Order;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Dashboard {
+    /// Today in the shop's time zone.
+    pub date: NaiveDate,
+    /// Total of the orders delivered today.
+    pub today_revenue_minor: i64,
+    /// Number of orders delivered today.
+    pub today_order_count: i64,
+    /// Excludes archived products.
+    pub product_count: i64,
+    /// Includes out-of-stock and hidden products; excludes archived ones.
+    pub low_stock_count: i64,
+    pub latest_orders: Vec<Order>,
+}

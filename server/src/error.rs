@@ -1,0 +1,95 @@
+use std::collections::BTreeMap;
+
+use uuid::Uuid;
+
+use crate::orders::OrderStatus;
+
+pub type ApiResult<T> = Result<T, ApiError>;
+
+/// Error messages by camelCase field name.
+pub type FieldErrors = BTreeMap<String, String>;
+
+/// Every failure of a request. The app shows the `Display` text to the vendor.
+#[derive(Debug, thiserror::Error)]
+pub enum ApiError {
+    #[error("Sign in to continue")]
+    Unauthorized,
+    #[error("Email or password is incorrect")]
+    InvalidCredentials,
+    #[error("Too many attempts. Try again in {window_minutes} minutes")]
+    TooManyAttempts { window_minutes: i32 },
+    #[error("This {0} could not be found")]
+    NotFound(&'static str),
+    #[error("Set up your shop first")]
+    ShopNotFound,
+    #[error("This path does not accept the request's method")]
+    MethodNotAllowed,
+    #[error("The request is larger than {limit_kib} KiB")]
+    PayloadTooLarge { limit_kib: usize },
+    /// The body or query string cannot be parsed, so no single field is at fault.
+    #[error("{0}")]
+    MalformedRequest(String),
+    #[error("{}", join_messages(.0))]
+    InvalidFields(FieldErrors),
+
+    #[error("An account with this email already exists")]
+    EmailTaken,
+    #[error("The currency cannot change once the shop has a product or an order")]
+    CurrencyLocked,
+    #[error("You already have a product with this name")]
+    DuplicateName,
+    #[error("An archived product has this name. Restore it or choose another name")]
+    ArchivedName { product_id: Uuid },
+    #[error("A shop can have up to {limit} products. Delete one to add another")]
+    ProductLimitReached { limit: i64 },
+    #[error("Stock changed to {stock_packs} while you were editing. Check it and save again")]
+    StockChanged { stock_packs: i32 },
+    #[error("Not enough stock for {product_name}")]
+    InsufficientStock {
+        product_id: Uuid,
+        product_name: String,
+    },
+    #[error("This order was already marked {0:?}")]
+    StatusAlreadyReached(OrderStatus),
+    #[error("A {from:?} order cannot be marked {to:?}")]
+    InvalidTransition { from: OrderStatus, to: OrderStatus },
+
+    #[error("Anjeer is unavailable right now. Try again in a moment")]
+    DatabaseUnavailable(#[source] sqlx::Error),
+    #[error("Something went wrong on our side. Try again")]
+    Internal(#[from] anyhow::Error),
+}
+
+impl ApiError {
+    pub fn from_field(field: &str, message: impl Into<String>) -> Self {
+        Self::InvalidFields(FieldErrors::from([(field.to_owned(), message.into())]))
+    }
+}
+
+impl From<sqlx::Error> for ApiError {
+    fn from(error: sqlx::Error) -> Self {
+        if is_transient(&error) {
+            Self::DatabaseUnavailable(error)
+        } else {
+            Self::Internal(error.into())
+        }
+    }
+}
+
+/// Connection exception, transaction rollback, insufficient resources, operator intervention.
+const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+
+fn is_transient(error: &sqlx::Error) -> bool {
+    match error {
+        sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
+        sqlx::Error::Database(error) => error
+            .code()
+            .is_some_and(|sqlstate| TRANSIENT_SQLSTATE_CLASSES.contains(&&sqlstate[..2])),
+        _ => false,
+    }
+}
+
+fn join_messages(field_errors: &FieldErrors) -> String {
+    let messages: Vec<&str> = field_errors.values().map(String::as_str).collect();
+    messages.join(". ")
+}

@@ -1,0 +1,80 @@
+//! Normalization and validation rules for fields that several requests share.
+
+use serde::{Deserialize, Deserializer, de::Error};
+use validator::{ValidateEmail, ValidationError};
+
+const MAX_AMOUNT_MINOR: i64 = 1_000_000_000_000;
+const MAX_PACK_COUNT: i32 = 1_000_000;
+
+pub type ValidationResult = Result<(), ValidationError>;
+
+/// Deserializes a string without its surrounding whitespace.
+pub fn trim_text<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
+    normalize_text(String::deserialize(deserializer)?)
+}
+
+pub fn trim_optional_text<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Option<String>, D::Error> {
+    Option::deserialize(deserializer)?
+        .map(normalize_text)
+        .transpose()
+}
+
+pub fn normalize_email<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
+    Ok(trim_text(deserializer)?.to_lowercase())
+}
+
+fn normalize_text<E: Error>(text: String) -> Result<String, E> {
+    // PostgreSQL cannot store U+0000 in text or jsonb.
+    if text.contains('\0') {
+        return Err(E::custom("text must not contain a NUL character"));
+    }
+    Ok(text.trim().to_owned())
+}
+
+/// Fails with `message`, which the vendor sees, unless `is_valid`.
+pub fn check_rule(is_valid: bool, message: &'static str) -> ValidationResult {
+    if is_valid {
+        Ok(())
+    } else {
+        Err(ValidationError::new("invalid").with_message(message.into()))
+    }
+}
+
+pub fn validate_email(email: &str) -> ValidationResult {
+    check_rule(email.validate_email(), "Enter a valid email address")
+}
+
+pub fn validate_phone(phone: &str) -> ValidationResult {
+    let digit_count = phone
+        .chars()
+        .filter(|character| character.is_numeric())
+        .count();
+    let has_letters = phone.chars().any(char::is_alphabetic);
+    check_rule(
+        (5..=15).contains(&digit_count) && !has_letters && phone.chars().count() <= 30,
+        "Enter a valid phone number",
+    )
+}
+
+pub fn validate_amount_limit(amount_minor: i64) -> ValidationResult {
+    check_rule(
+        amount_minor <= MAX_AMOUNT_MINOR,
+        "Enter an amount of up to 12 digits, decimals included",
+    )
+}
+
+pub fn validate_pack_count(pack_count: i32) -> ValidationResult {
+    check_rule(
+        (0..=MAX_PACK_COUNT).contains(&pack_count),
+        "Enter a number of packs from 0 to 1,000,000",
+    )
+}
+
+pub fn validate_idempotency_key(key: &str) -> ValidationResult {
+    check_rule(
+        (1..=100).contains(&key.chars().count()),
+        "idempotencyKey must have 1 to 100 characters",
+    )
+}

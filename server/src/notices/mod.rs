@@ -1,0 +1,7 @@
+//! In-app notifications. Database triggers create them.
+
+mod model;
+mod queries;
+mod routes;
+
+pub use routes::build_routes;

@@ -1,0 +1,164 @@
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, PgPool, types::Json};
+use uuid::Uuid;
+
+use super::model::{
+    Order, OrderCounts, OrderFilter, OrderHistoryEntry, OrderItem, OrderStatus,
+    UpdateOrderStatusRequest,
+};
+use crate::error::{ApiError, ApiResult};
+
+pub struct LockedOrder {
+    pub id: Uuid,
+    pub status: OrderStatus,
+    pub items: Json<Vec<OrderItem>>,
+    pub history: Json<Vec<OrderHistoryEntry>>,
+}
+
+/// Returns up to `row_limit` orders numbered below `before_order_no`, newest first.
+pub async fn list_orders(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    filter: &OrderFilter,
+    before_order_no: i64,
+    row_limit: i64,
+) -> sqlx::Result<Vec<Order>> {
+    // One statement per filter, so that each prepared plan uses the matching index.
+    let order_ids = match filter.status {
+        Some(status) => {
+            sqlx::query_scalar!(
+                r#"
+                SELECT id
+                FROM orders
+                WHERE shop_id = $1 AND status = $2 AND order_no < $3
+                ORDER BY order_no DESC
+                LIMIT $4
+                "#,
+                shop_id,
+                status as _,
+                before_order_no,
+                row_limit,
+            )
+            .fetch_all(&mut *connection)
+            .await?
+        }
+        None => {
+            sqlx::query_scalar!(
+                r#"
+                SELECT id
+                FROM orders
+                WHERE shop_id = $1 AND order_no < $2
+                ORDER BY order_no DESC
+                LIMIT $3
+                "#,
+                shop_id,
+                before_order_no,
+                row_limit,
+            )
+            .fetch_all(&mut *connection)
+            .await?
+        }
+    };
+    load_orders(connection, shop_id, &order_ids).await
+}
+
+pub async fn get_order(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    order_id: Uuid,
+) -> ApiResult<Order> {
+    let mut orders = load_orders(connection, shop_id, &[order_id]).await?;
+    orders.pop().ok_or(ApiError::NotFound("order"))
+}
+
+async fn load_orders(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    order_ids: &[Uuid],
+) -> sqlx::Result<Vec<Order>> {
+    sqlx::query_as!(
+        Order,
+        r#"
+        SELECT id, order_no, customer_name, customer_phone, delivery_address, note,
+            status AS "status: _", source AS "source: _", items AS "items: _",
+            subtotal_minor, delivery_fee_minor, total_minor, paid_minor,
+            payment_state AS "payment_state: _", courier, tracking_ref, cancel_reason,
+            history AS "history: _", created_at
+        FROM orders
+        WHERE shop_id = $1 AND id = ANY($2)
+        ORDER BY order_no DESC
+        "#,
+        shop_id,
+        order_ids,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn count_orders(pool: &PgPool, shop_id: Uuid) -> sqlx::Result<OrderCounts> {
+    sqlx::query_as!(
+        OrderCounts,
+        r#"
+        SELECT count(*) FILTER (WHERE status = 'Pending') AS "pending!",
+            count(*) FILTER (WHERE status = 'Confirmed') AS "confirmed!",
+            count(*) FILTER (WHERE status = 'Dispatched') AS "dispatched!",
+            count(*) FILTER (WHERE status = 'Delivered') AS "delivered!",
+            count(*) FILTER (WHERE status = 'Cancelled') AS "cancelled!"
+        FROM orders
+        WHERE shop_id = $1
+        "#,
+        shop_id,
+    )
+    .fetch_one(pool)
+    .await
+}
+
+pub async fn lock_order(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    order_id: Uuid,
+) -> ApiResult<LockedOrder> {
+    sqlx::query_as!(
+        LockedOrder,
+        r#"
+        SELECT id, status AS "status: _", items AS "items: _", history AS "history: _"
+        FROM orders
+        WHERE shop_id = $1 AND id = $2
+        FOR NO KEY UPDATE
+        "#,
+        shop_id,
+        order_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::NotFound("order"))
+}
+
+pub async fn update_status(
+    connection: &mut PgConnection,
+    order_id: Uuid,
+    request: &UpdateOrderStatusRequest,
+    occurred_at: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        r#"
+        UPDATE orders
+        SET status = $2::order_status,
+            history = history || jsonb_build_object('status', $2, 'at', $3::timestamptz),
+            delivered_at = CASE WHEN $2 = 'Delivered' THEN $3 END,
+            cancel_reason = CASE WHEN $2 = 'Cancelled' THEN $4 END,
+            courier = CASE WHEN $2 = 'Dispatched' THEN nullif($5, '') ELSE courier END,
+            tracking_ref = CASE WHEN $2 = 'Dispatched' THEN nullif($6, '') ELSE tracking_ref END
+        WHERE id = $1
+        "#,
+        order_id,
+        request.status as _,
+        occurred_at,
+        request.cancel_reason,
+        request.courier,
+        request.tracking_ref,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

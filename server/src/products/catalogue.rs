@@ -1,0 +1,93 @@
+//! Catalogue edits. Each runs inside the caller's shop transaction.
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::{
+    constraints::{check_name_available, check_product_limit, is_on_open_order, lock_catalogue},
+    model::{CreateProductRequest, Product, ProductDeletion, UpdateProductRequest},
+    queries,
+};
+use crate::{
+    error::{ApiError, ApiResult},
+    stock::{NewStockChange, StockReason, change_stock},
+};
+
+pub async fn add_product(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    request: &CreateProductRequest,
+) -> ApiResult<Product> {
+    lock_catalogue(connection, shop_id).await?;
+    if let Some(key) = &request.idempotency_key
+        && let Some(product_id) =
+            queries::find_id_by_idempotency_key(connection, shop_id, key).await?
+    {
+        return queries::get_product(connection, shop_id, product_id).await;
+    }
+    check_product_limit(connection, shop_id).await?;
+    check_name_available(connection, shop_id, &request.name, None).await?;
+
+    let product_id = queries::insert_product(connection, shop_id, request).await?;
+    let change =
+        NewStockChange::for_product(product_id, StockReason::OpeningBalance, request.stock_packs);
+    change_stock(connection, &change).await?;
+    queries::get_product(connection, shop_id, product_id).await
+}
+
+pub async fn edit_product(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    product_id: Uuid,
+    request: &UpdateProductRequest,
+) -> ApiResult<Product> {
+    lock_catalogue(connection, shop_id).await?;
+    let stock_packs = queries::lock_product(connection, shop_id, product_id).await?;
+    let delta_packs = get_stock_delta(request, stock_packs)?;
+    if let Some(name) = &request.name {
+        check_name_available(connection, shop_id, name, Some(product_id)).await?;
+    }
+
+    queries::update_product(connection, product_id, request).await?;
+    if delta_packs != 0 {
+        let change = NewStockChange::for_product(product_id, StockReason::StockCount, delta_packs);
+        change_stock(connection, &change).await?;
+    }
+    queries::get_product(connection, shop_id, product_id).await
+}
+
+pub async fn remove_product(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    product_id: Uuid,
+) -> ApiResult<ProductDeletion> {
+    lock_catalogue(connection, shop_id).await?;
+    queries::lock_product(connection, shop_id, product_id).await?;
+
+    let archived = is_on_open_order(connection, shop_id, product_id).await?;
+    if archived {
+        let request = UpdateProductRequest {
+            archived: Some(true),
+            ..Default::default()
+        };
+        queries::update_product(connection, product_id, &request).await?;
+    } else {
+        queries::delete_product(connection, product_id).await?;
+    }
+    Ok(ProductDeletion { archived })
+}
+
+/// Rejects a stock value based on a stale read, which would undo a sale made since.
+fn get_stock_delta(request: &UpdateProductRequest, stock_packs: i32) -> ApiResult<i32> {
+    let Some(new_stock_packs) = request.stock_packs else {
+        return Ok(0);
+    };
+    match request.expected_stock_packs {
+        Some(expected) if expected == stock_packs => Ok(new_stock_packs - stock_packs),
+        Some(_) => Err(ApiError::StockChanged { stock_packs }),
+        None => Err(ApiError::from_field(
+            "expectedStockPacks",
+            "expectedStockPacks is required with stockPacks",
+        )),
+    }
+}

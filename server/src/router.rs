@@ -1,0 +1,46 @@
+use axum::{Router, extract::DefaultBodyLimit};
+use tower_http::trace::TraceLayer;
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::{
+    auth,
+    config::Config,
+    dashboard,
+    error::ApiError,
+    health,
+    http::{
+        extract::MAX_JSON_BODY_BYTES,
+        openapi::{ApiDocument, add_error_responses},
+    },
+    live, notices, orders, products, shops,
+    state::AppState,
+};
+
+pub fn build_router(config: &Config, state: AppState) -> Router {
+    Router::from(merge_feature_routes())
+        .fallback(async || ApiError::NotFound("page"))
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
+        .layer(config.client_ip_source.clone().into_extension())
+        .layer(TraceLayer::new_for_http())
+        .with_state(state)
+}
+
+pub fn build_openapi() -> utoipa::openapi::OpenApi {
+    let mut document = merge_feature_routes().into_openapi();
+    add_error_responses(&mut document);
+    document
+}
+
+fn merge_feature_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(auth::build_routes())
+        .merge(dashboard::build_routes())
+        .merge(health::build_routes())
+        .merge(live::build_routes())
+        .merge(notices::build_routes())
+        .merge(orders::build_routes())
+        .merge(products::build_routes())
+        .merge(shops::build_routes())
+}

@@ -1,0 +1,9 @@
+//! The vendor's shop profile.
+
+mod model;
+mod options;
+mod queries;
+mod routes;
+
+pub use queries::begin_shop_transaction;
+pub use routes::build_routes;
