@@ -64,11 +64,10 @@ export default defineConfig(
     files: ['*.js'],
     languageOptions: {
       globals: { ...globals.node, ...globals.jest },
-      parserOptions: { ecmaFeatures: { jsx: true } },
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx,mts}', 'index.js'],
     extends: [tseslint.configs.recommended],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -89,6 +88,11 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
+  },
+  {
+    files: ['e2e/**'],
+    // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['{app,dev}/**/*.{ts,tsx}'],
