@@ -1,0 +1,78 @@
+import getPort from 'get-port';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import waitOn from 'wait-on';
+
+import { SERVER_DIRECTORY } from './config';
+import { runCommand } from './runCommand';
+
+const STARTUP_TIMEOUT_MS = 30_000;
+
+export interface ServerSettings {
+  databaseUrl: string;
+  imageDirectory: string;
+}
+
+export interface RunningServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+export function runCargo(args: string[], env: Record<string, string> = {}): Promise<void> {
+  // Without SQLX_OFFLINE the query macros check DATABASE_URL, which may have no tables yet.
+  return runCommand('cargo', args, {
+    cwd: SERVER_DIRECTORY,
+    env: { ...env, SQLX_OFFLINE: 'true' },
+  });
+}
+
+/** Returns the path of SERVER_BINARY if that is set, and of a fresh debug build otherwise. */
+export async function prepareServerBinary(): Promise<string> {
+  if (process.env.SERVER_BINARY) {
+    return path.resolve(process.env.SERVER_BINARY);
+  }
+  await runCargo(['build', '--locked', '--bin', 'anjeer-server', '--target-dir', 'target']);
+  return path.join(SERVER_DIRECTORY, 'target/debug/anjeer-server');
+}
+
+export function getServerEnvironment(
+  settings: ServerSettings,
+  port: number,
+): Record<string, string> {
+  return {
+    BIND_ADDRESS: `127.0.0.1:${port}`,
+    DATABASE_URL: settings.databaseUrl,
+    IMAGE_DIRECTORY: settings.imageDirectory,
+  };
+}
+
+export function waitForPorts(ports: number[]): Promise<void> {
+  return waitOn({
+    resources: ports.map((port) => `tcp:127.0.0.1:${port}`),
+    interval: 50,
+    timeout: STARTUP_TIMEOUT_MS,
+  });
+}
+
+/** Starts the server on a free port. It has applied its migrations when this resolves. */
+export async function startServer(
+  binaryPath: string,
+  settings: ServerSettings,
+): Promise<RunningServer> {
+  const port = await getPort();
+  const child = spawn(binaryPath, {
+    env: { RUST_LOG: 'error', ...process.env, ...getServerEnvironment(settings, port) },
+    stdio: 'inherit',
+  });
+  const exit = once(child, 'exit');
+  await waitForPorts([port]);
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    async stop() {
+      child.kill();
+      await exit;
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { Client, QueryResultRow } from 'pg';
+
+export interface Customer {
+  name: string;
+  phone: string;
+  deliveryAddress: string;
+}
+
+export interface StorefrontOrder {
+  shopId: string;
+  customer: Customer;
+  items: { productId: string; qty: number }[];
+  note?: string;
+  deliveryFeeMinor?: number;
+  /** Set only when seeding history; a storefront leaves it to the database. */
+  createdAt?: Date;
+}
+
+export interface InsertedOrder {
+  id: string;
+  orderNo: number;
+  totalMinor: number;
+}
+
+async function insertRow<Row extends QueryResultRow>(
+  database: Client,
+  statement: string,
+  values: unknown[],
+): Promise<Row> {
+  const { rows } = await database.query<Row>(statement, values);
+  return rows[0] as Row;
+}
+
+export function insertOrder(database: Client, order: StorefrontOrder): Promise<InsertedOrder> {
+  // pg returns bigint as a string; float8 holds every permitted amount exactly.
+  return insertRow(
+    database,
+    `INSERT INTO orders (
+       shop_id, customer_name, customer_phone, delivery_address,
+       note, delivery_fee_minor, items, created_at
+     )
+     VALUES ($1, $2, $3, $4, $5, $6, $7, coalesce($8, now()))
+     RETURNING id, order_no::integer AS "orderNo", total_minor::float8 AS "totalMinor"`,
+    [
+      order.shopId,
+      order.customer.name,
+      order.customer.phone,
+      order.customer.deliveryAddress,
+      order.note,
+      order.deliveryFeeMinor ?? 0,
+      JSON.stringify(order.items),
+      order.createdAt,
+    ],
+  );
+}
+
+export async function listAvailableProductIds(database: Client, shopId: string): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT id
+     FROM products
+     WHERE shop_id = $1 AND visible AND NOT archived AND stock_packs > 0`,
+    [shopId],
+  );
+  return rows.map((row) => row.id);
+}

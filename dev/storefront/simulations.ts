@@ -1,0 +1,28 @@
+import { simpleFaker as random } from '@faker-js/faker';
+import type { Client } from 'pg';
+
+import { CUSTOMERS } from '../demo/customers';
+import { DELIVERY_FEE_MINOR } from '../demo/shop';
+import { insertOrder, listAvailableProductIds } from './contract';
+
+/** Acts as a random customer of the shop, and returns a line that describes the result. */
+type Simulation = (database: Client, shopId: string) => Promise<string>;
+
+async function simulateOrder(database: Client, shopId: string): Promise<string> {
+  const productIds = await listAvailableProductIds(database, shopId);
+  if (productIds.length === 0) {
+    throw new Error(`shop ${shopId} has no visible product in stock`);
+  }
+  const customer = random.helpers.objectValue(CUSTOMERS);
+  const order = await insertOrder(database, {
+    shopId,
+    customer,
+    deliveryFeeMinor: DELIVERY_FEE_MINOR,
+    items: random.helpers
+      .arrayElements(productIds, { min: 1, max: 3 })
+      .map((productId) => ({ productId, qty: random.number.int({ min: 1, max: 2 }) })),
+  });
+  return `${customer.name} placed order #${order.orderNo}.`;
+}
+
+export const SIMULATIONS = new Map<string, Simulation>([['order', simulateOrder]]);
