@@ -1,0 +1,80 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Credentials, OrderStatus } from '@/api/generated';
+
+type TabName = 'Dashboard' | 'Orders' | 'Products' | 'Inquiries' | 'Settings';
+
+export function getButton(page: Page | Locator, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function getHeading(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Unlike `page.getByText`, skips the inactive screens that the navigator keeps mounted. */
+export function getText(page: Page, text: string | RegExp): Locator {
+  return page
+    .getByText(text, { exact: true })
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true });
+}
+
+export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(values)) {
+    await getField(page, name).fill(value);
+  }
+}
+
+export async function submitSignIn(page: Page, { email, password }: Credentials): Promise<void> {
+  await fillFields(page, { Email: email, Password: password });
+  await getButton(page, 'Sign in').click();
+}
+
+/** Opens the app and signs in to an account that has a shop. */
+export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+  await page.goto('/');
+  await submitSignIn(page, credentials);
+  await expect(getText(page, 'Today’s sales')).toBeVisible();
+}
+
+export async function register(page: Page, { email, password }: Credentials): Promise<void> {
+  await page.goto('/');
+  await getButton(page, 'Create an account').click();
+  await fillFields(page, { Email: email, Password: password });
+  await getButton(page, 'Create account').click();
+}
+
+export async function signOut(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+}
+
+export async function openTab(page: Page, name: TabName): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function openOrders(page: Page, status: OrderStatus): Promise<void> {
+  await openTab(page, 'Orders');
+  await getButton(page, new RegExp(`^${status}`)).click();
+}
+
+export async function openNewestOrder(page: Page, status: OrderStatus): Promise<void> {
+  await openOrders(page, status);
+  await getButton(page, /#\d+/).first().click();
+}
+
+export async function openProduct(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Products');
+  await page.getByRole('button', { name }).click();
+}
+
+export async function goBack(page: Page): Promise<void> {
+  await getButton(page, 'Back').click();
+}
