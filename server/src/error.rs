@@ -76,8 +76,14 @@ impl From<sqlx::Error> for ApiError {
     }
 }
 
-/// Connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+const TRANSIENT_SQLSTATE_CLASSES: [&str; 6] = [
+    "08", // connection_exception
+    "28", // invalid_authorization_specification
+    "3D", // invalid_catalog_name
+    "40", // transaction_rollback
+    "53", // insufficient_resources
+    "57", // operator_intervention
+];
 
 fn is_transient(error: &sqlx::Error) -> bool {
     match error {

@@ -29,6 +29,8 @@ pub fn build_router(config: &Config, state: AppState) -> Router {
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
     let mut document = merge_feature_routes().into_openapi();
+    // utoipa emits a license with an empty name when Cargo.toml declares none.
+    document.info.license = None;
     add_error_responses(&mut document);
     document
 }

@@ -19,7 +19,7 @@ pub struct Notice {
     pub id: Uuid,
     #[serde(rename = "type")]
     pub notice_type: NoticeType,
-    /// The order for `newOrder` and `payment`, the product for `lowStock`, the thread for `inquiry`.
+    /// An order for `newOrder` and `payment`, a product for `lowStock`, a thread for `inquiry`.
     pub ref_id: Uuid,
     pub text: String,
     pub detail: String,
