@@ -1,0 +1,121 @@
+use serde_json::json;
+
+use crate::support::{EMAIL, TestApp, TestShop, TestSocket};
+
+#[tokio::test]
+async fn storefront_order_publishes_an_order_event() {
+    let (shop, product_id) = TestShop::spawn_with_product().await;
+    let mut socket = shop.open_socket().await;
+
+    let order_id = shop.place_order(&[(product_id, 2)]).await;
+
+    assert_eq!(socket.wait_for_event("order").await["id"], json!(order_id));
+}
+
+#[tokio::test]
+async fn new_notice_publishes_a_notice_event() {
+    let (shop, product_id) = TestShop::spawn_with_product().await;
+    let mut socket = shop.open_socket().await;
+
+    shop.place_order(&[(product_id, 2)]).await;
+
+    let notices = shop.list_notices("newOrder").await;
+    assert_eq!(
+        socket.wait_for_event("notice").await["id"],
+        notices[0]["id"]
+    );
+}
+
+#[tokio::test]
+async fn confirmation_publishes_product_and_order_events() {
+    let (shop, product_id) = TestShop::spawn_with_product().await;
+    let mut socket = shop.open_socket().await;
+    let order_id = shop.place_order(&[(product_id, 2)]).await;
+    socket.wait_for_event("order").await;
+
+    shop.transition_order(order_id, &["Confirmed"]).await;
+
+    assert_eq!(
+        socket.receive_event().await,
+        json!({"type": "product", "id": product_id})
+    );
+    assert_eq!(
+        socket.receive_event().await,
+        json!({"type": "order", "id": order_id})
+    );
+}
+
+#[tokio::test]
+async fn socket_receives_only_its_own_shop_events() {
+    let shop = TestShop::spawn().await;
+    let other_shop = shop.create_other_shop().await;
+    let mut socket = shop.open_socket().await;
+
+    other_shop.create_product(json!({})).await;
+    shop.put_shop(json!({})).await.expect_success();
+
+    // Events arrive in commit order, so a leaked event would come first.
+    assert_eq!(
+        socket.receive_event().await,
+        json!({"type": "shop", "id": shop.id})
+    );
+}
+
+#[tokio::test]
+async fn ping_is_answered_with_pong() {
+    let shop = TestShop::spawn().await;
+    let mut socket = shop.open_socket().await;
+
+    socket.send_json(json!({"type": "ping"})).await;
+
+    assert_eq!(socket.receive_event().await, json!({"type": "pong"}));
+}
+
+#[tokio::test]
+async fn invalid_token_closes_the_socket() {
+    let app = TestApp::spawn().await;
+
+    let mut socket = TestSocket::connect(app.address, Some("invalid")).await;
+
+    assert_eq!(socket.receive_close_code().await, 4401);
+}
+
+#[tokio::test]
+async fn missing_shop_closes_the_socket() {
+    let app = TestApp::spawn().await;
+    let api = app.register_vendor(EMAIL).await;
+
+    let mut socket = TestSocket::connect(app.address, api.token.as_deref()).await;
+
+    assert_eq!(socket.receive_close_code().await, 4404);
+}
+
+#[tokio::test]
+async fn logout_closes_the_socket() {
+    let shop = TestShop::spawn().await;
+    let mut socket = shop.open_socket().await;
+
+    shop.api
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_success();
+
+    assert_eq!(socket.receive_close_code().await, 4401);
+}
+
+#[tokio::test]
+async fn events_resume_with_a_resync_after_the_listener_is_disconnected() {
+    let shop = TestShop::spawn().await;
+    let mut socket = shop.open_socket().await;
+    let terminate_listener = r#"
+        SELECT pg_terminate_backend(pid)
+        FROM pg_stat_activity
+        WHERE datname = current_database() AND query LIKE 'LISTEN%'
+    "#;
+
+    shop.app.execute_sql(terminate_listener).await;
+
+    assert_eq!(socket.receive_event().await, json!({"type": "resync"}));
+    let product_id = shop.create_product(json!({})).await;
+    assert_eq!(socket.receive_event().await["id"], json!(product_id));
+}

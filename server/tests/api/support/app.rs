@@ -1,0 +1,81 @@
+use std::{future::pending, net::SocketAddr};
+
+use anjeer_server::{Config, Server};
+use clap::Parser;
+use sqlx::{PgPool, postgres::PgPoolOptions};
+
+use super::{
+    client::{ApiClient, TestResponse},
+    database::TestDatabase,
+    factories::{PASSWORD, build_credentials},
+    polling::wait_until,
+};
+
+/// The real server on a free port, with a database of its own.
+pub struct TestApp {
+    pub address: SocketAddr,
+    /// Sends no token.
+    pub api: ApiClient,
+    pub pool: PgPool,
+    pub database: TestDatabase,
+}
+
+impl TestApp {
+    pub async fn spawn() -> Self {
+        let database = TestDatabase::create().await;
+        let config = Config::parse_from([
+            "anjeer-server",
+            "--bind-address=127.0.0.1:0",
+            "--database-pool-size=4",
+            &format!("--database-url={}", database.url),
+        ]);
+        let server = Server::bind(&config).await.unwrap();
+        let address = server.local_addr().unwrap();
+        tokio::spawn(server.run_until(pending()));
+
+        let pool = PgPoolOptions::new()
+            .max_connections(4)
+            .connect_lazy(&database.url)
+            .unwrap();
+        Self {
+            address,
+            api: ApiClient::new(address, None),
+            pool,
+            database,
+        }
+    }
+
+    pub async fn register_vendor(&self, email: &str) -> ApiClient {
+        let credentials = build_credentials(email, PASSWORD);
+        self.create_client(self.api.post("/auth/register", credentials).await)
+    }
+
+    pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
+        self.api
+            .post("/auth/login", build_credentials(email, password))
+            .await
+    }
+
+    /// Creates a client that sends the token in `auth_response`.
+    pub fn create_client(&self, auth_response: TestResponse) -> ApiClient {
+        let session = auth_response.expect_success();
+        ApiClient::new(self.address, session["token"].as_str())
+    }
+
+    pub async fn execute_sql(&self, sql: &'static str) {
+        sqlx::raw_sql(sql).execute(&self.pool).await.unwrap();
+    }
+
+    /// Returns once a query on this database is waiting for a lock.
+    pub async fn wait_for_blocked_query(&self) {
+        let select_blocked = r#"
+            SELECT FROM pg_stat_activity
+            WHERE datname = current_database() AND wait_event_type = 'Lock'
+        "#;
+        wait_until(async || {
+            let row = sqlx::query(select_blocked).fetch_optional(&self.pool).await;
+            row.unwrap().is_some()
+        })
+        .await;
+    }
+}

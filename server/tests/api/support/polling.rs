@@ -1,0 +1,18 @@
+use std::time::Duration;
+
+use tokio::time::{sleep, timeout};
+
+/// Turns an event that never occurs into a failure instead of a hang.
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(25);
+const POLL_INTERVAL: Duration = Duration::from_millis(10);
+
+pub async fn wait_until(condition: impl AsyncFn() -> bool) {
+    let poll_condition = async {
+        while !condition().await {
+            sleep(POLL_INTERVAL).await;
+        }
+    };
+    timeout(WAIT_TIMEOUT, poll_condition)
+        .await
+        .expect("condition stayed false");
+}
