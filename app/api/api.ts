@@ -1,0 +1,33 @@
+import { taggedApi } from './cacheTags';
+import type { ListOrdersApiArg, NoticePage, OrderPage } from './generated';
+import { getNextStatus } from './orderRules';
+import { type Cursor, cursorPagingOptions } from './paging';
+
+export type OrderFilter = Omit<ListOrdersApiArg, 'cursor' | 'limit'>;
+
+const PAGE_SIZE = 25;
+const MAX_PAGE_SIZE = 100;
+
+/** Open orders come in the largest pages, so that a busy day's work is all available offline. */
+function getOrderPageSize({ status }: OrderFilter): number {
+  return status && getNextStatus(status) ? MAX_PAGE_SIZE : PAGE_SIZE;
+}
+
+/** The generated endpoints, plus the kinds that the generator cannot produce. */
+export const api = taggedApi.injectEndpoints({
+  endpoints: (build) => ({
+    listOrderPages: build.infiniteQuery<OrderPage, OrderFilter, Cursor>({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ queryArg: filter, pageParam: cursor }) => ({
+        url: '/orders',
+        params: { ...filter, cursor, limit: getOrderPageSize(filter) },
+      }),
+      providesTags: ['Order'],
+    }),
+    listNoticePages: build.infiniteQuery<NoticePage, void, Cursor>({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ pageParam: cursor }) => ({ url: '/notices', params: { cursor, limit: PAGE_SIZE } }),
+      providesTags: ['Notice'],
+    }),
+  }),
+});

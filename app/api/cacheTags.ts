@@ -1,0 +1,28 @@
+import type { CacheTag } from './baseApi';
+import { isUnreachableError } from './errors';
+import { generatedApi } from './generated';
+
+/** Invalidation drops unobserved entries, which must not happen while they cannot be refetched. */
+export function invalidateWhenReachable(
+  ...tags: CacheTag[]
+): (result: unknown, error: unknown) => CacheTag[] {
+  return (_result, error) => (isUnreachableError(error) ? [] : tags);
+}
+
+export const taggedApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    getShop: { providesTags: ['Shop'] },
+    saveShop: { invalidatesTags: invalidateWhenReachable('Shop') },
+    getDashboard: { providesTags: ['Shop', 'Order', 'Product', 'Notice', 'Thread'] },
+
+    listProducts: { providesTags: ['Product'] },
+    // The first product locks the shop's currency.
+    createProduct: { invalidatesTags: invalidateWhenReachable('Product', 'Shop') },
+    updateProduct: { invalidatesTags: invalidateWhenReachable('Product') },
+    deleteProduct: { invalidatesTags: invalidateWhenReachable('Product', 'Shop') },
+
+    getOrder: { providesTags: ['Order'] },
+    getOrderCounts: { providesTags: ['Order'] },
+    updateOrderStatus: { invalidatesTags: invalidateWhenReachable('Order', 'Product') },
+  },
+});

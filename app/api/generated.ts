@@ -1,0 +1,407 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: 'POST',
+        body: queryArg.credentials,
+      }),
+    }),
+    logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    registerVendor: build.mutation<RegisterVendorApiResponse, RegisterVendorApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/register`,
+        method: 'POST',
+        body: queryArg.credentials,
+      }),
+    }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: () => ({ url: `/dashboard` }),
+    }),
+    checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    openLiveSocket: build.query<OpenLiveSocketApiResponse, OpenLiveSocketApiArg>({
+      query: () => ({ url: `/live` }),
+    }),
+    listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
+      query: (queryArg) => ({
+        url: `/notices`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        params: {
+          status: queryArg.status,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getOrderCounts: build.query<GetOrderCountsApiResponse, GetOrderCountsApiArg>({
+      query: () => ({ url: `/orders/counts` }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateOrderStatus: build.mutation<UpdateOrderStatusApiResponse, UpdateOrderStatusApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/status`,
+        method: 'POST',
+        body: queryArg.updateOrderStatusRequest,
+      }),
+    }),
+    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+      query: () => ({ url: `/products` }),
+    }),
+    createProduct: build.mutation<CreateProductApiResponse, CreateProductApiArg>({
+      query: (queryArg) => ({
+        url: `/products`,
+        method: 'POST',
+        body: queryArg.createProductRequest,
+      }),
+    }),
+    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    deleteProduct: build.mutation<DeleteProductApiResponse, DeleteProductApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    updateProduct: build.mutation<UpdateProductApiResponse, UpdateProductApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.updateProductRequest,
+      }),
+    }),
+    getShop: build.query<GetShopApiResponse, GetShopApiArg>({
+      query: () => ({ url: `/shop` }),
+    }),
+    saveShop: build.mutation<SaveShopApiResponse, SaveShopApiArg>({
+      query: (queryArg) => ({
+        url: `/shop`,
+        method: 'PUT',
+        body: queryArg.saveShopRequest,
+      }),
+    }),
+    getShopOptions: build.query<GetShopOptionsApiResponse, GetShopOptionsApiArg>({
+      query: () => ({ url: `/shop/options` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type LogInApiResponse = /** status 200 undefined */ AuthSession;
+export type LogInApiArg = {
+  credentials: Credentials;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = void;
+export type RegisterVendorApiResponse = /** status 201 undefined */ AuthSession;
+export type RegisterVendorApiArg = {
+  credentials: Credentials;
+};
+export type GetDashboardApiResponse = /** status 200 undefined */ Dashboard;
+export type GetDashboardApiArg = void;
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type OpenLiveSocketApiResponse = unknown;
+export type OpenLiveSocketApiArg = void;
+export type ListNoticesApiResponse = /** status 200 undefined */ NoticePage;
+export type ListNoticesApiArg = {
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** Page size. Defaults to 50. */
+  limit?: number;
+};
+export type ListOrdersApiResponse = /** status 200 undefined */ OrderPage;
+export type ListOrdersApiArg = {
+  status?: OrderStatus;
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** Page size. Defaults to 50. */
+  limit?: number;
+};
+export type GetOrderCountsApiResponse = /** status 200 undefined */ OrderCounts;
+export type GetOrderCountsApiArg = void;
+export type GetOrderApiResponse = /** status 200 undefined */ Order;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type UpdateOrderStatusApiResponse = /** status 200 undefined */ Order;
+export type UpdateOrderStatusApiArg = {
+  id: string;
+  updateOrderStatusRequest: UpdateOrderStatusRequest;
+};
+export type ListProductsApiResponse = /** status 200 undefined */ ProductList;
+export type ListProductsApiArg = void;
+export type CreateProductApiResponse = /** status 201 undefined */ Product;
+export type CreateProductApiArg = {
+  createProductRequest: CreateProductRequest;
+};
+export type GetProductApiResponse = /** status 200 undefined */ Product;
+export type GetProductApiArg = {
+  id: string;
+};
+export type DeleteProductApiResponse = /** status 200 undefined */ ProductDeletion;
+export type DeleteProductApiArg = {
+  id: string;
+};
+export type UpdateProductApiResponse = /** status 200 undefined */ Product;
+export type UpdateProductApiArg = {
+  id: string;
+  updateProductRequest: UpdateProductRequest;
+};
+export type GetShopApiResponse = /** status 200 undefined */ Shop;
+export type GetShopApiArg = void;
+export type SaveShopApiResponse = /** status 200 undefined */ Shop;
+export type SaveShopApiArg = {
+  saveShopRequest: SaveShopRequest;
+};
+export type GetShopOptionsApiResponse = /** status 200 undefined */ ShopOptions;
+export type GetShopOptionsApiArg = void;
+export type Vendor = {
+  id: string;
+  email: string;
+  displayName: string;
+  createdAt: string;
+};
+export type AuthSession = {
+  /** Bearer token. It expires after 90 days without use. */
+  token: string;
+  vendor: Vendor;
+};
+export type ErrorCode =
+  | 'unauthorized'
+  | 'invalidCredentials'
+  | 'tooManyAttempts'
+  | 'notFound'
+  | 'shopNotFound'
+  | 'methodNotAllowed'
+  | 'payloadTooLarge'
+  | 'validationFailed'
+  | 'emailTaken'
+  | 'currencyLocked'
+  | 'duplicateName'
+  | 'archivedName'
+  | 'productLimitReached'
+  | 'stockChanged'
+  | 'insufficientStock'
+  | 'statusAlreadyReached'
+  | 'invalidTransition'
+  | 'serviceUnavailable'
+  | 'internalError';
+export type ErrorBody = {
+  code: ErrorCode;
+  /** Text to show to the vendor. */
+  message: string;
+  /** Messages by request field name. */
+  fieldErrors?: {
+    [key: string]: string;
+  };
+  /** Present for `archivedName` and `insufficientStock`. */
+  productId?: string;
+};
+export type Credentials = {
+  email: string;
+  /** 8 to 128 characters. */
+  password: string;
+};
+export type OrderStatus = 'Pending' | 'Confirmed' | 'Dispatched' | 'Delivered' | 'Cancelled';
+export type RecordSource = 'storefront' | 'manual';
+export type PackUnit = 'g' | 'kg' | 'piece';
+export type OrderItem = {
+  productId: string;
+  nameSnapshot: string;
+  packSize: number;
+  unit: PackUnit;
+  priceMinor: number;
+  qty: number;
+  lineMinor: number;
+};
+export type PaymentState = 'Unpaid' | 'Partial' | 'Paid';
+export type OrderHistoryEntry = {
+  status: OrderStatus;
+  at: string;
+};
+export type Order = {
+  id: string;
+  orderNo: number;
+  customerName: string;
+  customerPhone: string;
+  deliveryAddress: string;
+  note: string | null;
+  status: OrderStatus;
+  source: RecordSource;
+  items: OrderItem[];
+  subtotalMinor: number;
+  deliveryFeeMinor: number;
+  totalMinor: number;
+  paidMinor: number;
+  paymentState: PaymentState;
+  courier: string | null;
+  trackingRef: string | null;
+  cancelReason: string | null;
+  /** Oldest entry first. */
+  history: OrderHistoryEntry[];
+  createdAt: string;
+};
+export type Dashboard = {
+  /** Today in the shop's time zone. */
+  date: string;
+  /** Total of the orders delivered today. */
+  todayRevenueMinor: number;
+  /** Number of orders delivered today. */
+  todayOrderCount: number;
+  /** Excludes archived products. */
+  productCount: number;
+  /** Includes out-of-stock and hidden products; excludes archived ones. */
+  lowStockCount: number;
+  latestOrders: Order[];
+};
+export type NoticeType = 'newOrder' | 'payment' | 'lowStock' | 'inquiry';
+export type Notice = {
+  id: string;
+  type: NoticeType;
+  /** An order for `newOrder` and `payment`, a product for `lowStock`, a thread for `inquiry`. */
+  refId: string;
+  text: string;
+  detail: string;
+  amountMinor: number | null;
+  read: boolean;
+  createdAt: string;
+};
+export type NoticePage = {
+  items: Notice[];
+  nextCursor: string | null;
+};
+export type OrderPage = {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type OrderCounts = {
+  Pending: number;
+  Confirmed: number;
+  Dispatched: number;
+  Delivered: number;
+  Cancelled: number;
+};
+export type UpdateOrderStatusRequest = {
+  status: OrderStatus;
+  /** Required for Cancelled, ignored otherwise. */
+  cancelReason?: string | null;
+  /** Stored for Dispatched, ignored otherwise. */
+  courier?: string | null;
+  /** Stored for Dispatched, ignored otherwise. */
+  trackingRef?: string | null;
+  /** When the vendor made the transition, by the client's clock. Defaults to now. */
+  occurredAt?: string | null;
+  /** When this request was sent, by the client's clock. Corrects `occurredAt` for clock offset. */
+  sentAt?: string | null;
+};
+export type ProductCategory = 'nuts' | 'driedFruit' | 'seeds' | 'mixes' | 'other';
+export type Product = {
+  id: string;
+  name: string;
+  description: string;
+  category: ProductCategory;
+  unit: PackUnit;
+  packSize: number;
+  priceMinor: number;
+  stockPacks: number;
+  lowStockThreshold: number;
+  visible: boolean;
+  archived: boolean;
+  updatedAt: string;
+};
+export type ProductList = {
+  items: Product[];
+};
+export type CreateProductRequest = {
+  name: string;
+  description?: string;
+  category: ProductCategory;
+  unit: PackUnit;
+  packSize: number;
+  priceMinor: number;
+  stockPacks: number;
+  /** Defaults to the shop's `defaultLowStock`. */
+  lowStockThreshold?: number | null;
+  /** Defaults to true. */
+  visible?: boolean | null;
+  idempotencyKey?: string | null;
+};
+export type ProductDeletion = {
+  /** True when an open order contains the product, so that it was archived instead. */
+  archived: boolean;
+};
+export type UpdateProductRequest = {
+  name?: string | null;
+  description?: string | null;
+  category?: ProductCategory | null;
+  unit?: PackUnit | null;
+  packSize?: number | null;
+  priceMinor?: number | null;
+  stockPacks?: number | null;
+  /** The stock that the client last read. Required with `stockPacks`. */
+  expectedStockPacks?: number | null;
+  lowStockThreshold?: number | null;
+  /** Has no effect on a product that stays archived. */
+  visible?: boolean | null;
+  /** False restores an archived product, which stays hidden unless `visible` is true. */
+  archived?: boolean | null;
+};
+export type Shop = {
+  id: string;
+  name: string;
+  phone: string;
+  email: string;
+  addressText: string;
+  lat: number | null;
+  lng: number | null;
+  currency: string;
+  /** Number of decimals in an amount, from ISO 4217. */
+  currencyExponent: number;
+  /** True while the shop has a product or an order. */
+  currencyLocked: boolean;
+  timeZone: string;
+  defaultLowStock: number;
+  createdAt: string;
+};
+export type SaveShopRequest = {
+  name: string;
+  phone: string;
+  email: string;
+  addressText: string;
+  lat?: number | null;
+  lng?: number | null;
+  /** ISO 4217 code. */
+  currency: string;
+  /** IANA time zone name. */
+  timeZone: string;
+  defaultLowStock: number;
+};
+export type CurrencyOption = {
+  code: string;
+  name: string;
+  symbol: string;
+};
+export type ShopOptions = {
+  currencies: CurrencyOption[];
+  timeZones: string[];
+};

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppTheme } from '@/config';
+
+export function Divider(): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+}

@@ -1,0 +1,4 @@
+export * from './useSubmitHandler';
+export * from './FormError';
+export * from './FormField';
+export * from './inputProps';

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectIsOffline, selectOutboxEntries, useAppSelector } from '@/store';
+
+import { Banner } from '../Banner';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const queuedCount = useAppSelector((state) => selectOutboxEntries(state).length);
+
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      title={t('sync.offline')}
+      message={t('sync.offlineDetail', { count: queuedCount })}
+    />
+  );
+}

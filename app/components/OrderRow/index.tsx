@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Order } from '@/api';
+import { spacing } from '@/config';
+import { selectOrderSyncState, useAppSelector, useFormatter } from '@/store';
+import { joinCaption } from '@/utils/text';
+
+import { Card } from '../Card';
+import { Row } from '../Layout';
+import { ListItem } from '../ListItem';
+import { PaymentStateBadge, StatusBadge, SyncBadge } from '../OrderBadges';
+import { ProductImage } from '../ProductImage';
+import { Text } from '../Text';
+
+const IMAGE_SIZE = 48;
+
+interface OrderRowProps {
+  order: Order;
+  now: number;
+  /** For lists that mix statuses. */
+  showsStatus?: boolean;
+}
+
+export const OrderRow = memo(function OrderRow({
+  order,
+  now,
+  showsStatus,
+}: OrderRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAge, formatMoney } = useFormatter();
+  const syncState = useAppSelector((state) => selectOrderSyncState(state, order.id));
+
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    >
+      <ListItem
+        leading={<ProductImage size={IMAGE_SIZE} />}
+        title={order.customerName}
+        caption={joinCaption(
+          `#${order.orderNo}`,
+          t('orders.itemCount', { count: order.items.length }),
+          formatAge(order.createdAt, now),
+        )}
+        titleAccessory={<Text variant="bodyBold">{formatMoney(order.totalMinor)}</Text>}
+        captionAccessory={
+          <Row gap="xs">
+            {showsStatus && <StatusBadge status={order.status} />}
+            <PaymentStateBadge paymentState={order.paymentState} />
+          </Row>
+        }
+      />
+      {syncState !== 'synced' && (
+        <Row style={styles.syncLine}>
+          <SyncBadge syncState={syncState} />
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxs },
+  syncLine: { paddingLeft: IMAGE_SIZE + spacing.md },
+});

@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import type { QueryState } from '@/api';
+import { useAppTheme } from '@/config';
+
+/** Spins for a pull only, not for the refetches that live events cause. */
+export function useRefreshControl(
+  query: QueryState | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useAppTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshQuery(): Promise<void> {
+    setIsRefreshing(true);
+    await query?.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    query && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={() => void refreshQuery()}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.card}
+      />
+    )
+  );
+}

@@ -1,0 +1,5 @@
+export * from './limits';
+export * from './palette';
+export * from './spacing';
+export * from './theme';
+export * from './typography';

@@ -1,0 +1,18 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { useServices } from '@/services';
+import { selectVendor, useAppSelector } from '@/store';
+
+import { AuthNavigator } from './AuthNavigator';
+import { ShopGate } from './ShopGate';
+
+export function RootNavigator(): ReactElement {
+  const services = useServices();
+  const vendor = useAppSelector(selectVendor);
+
+  useEffect(() => {
+    void services.hideSplashScreen();
+  }, [services]);
+
+  return vendor ? <ShopGate key={vendor.id} /> : <AuthNavigator />;
+}

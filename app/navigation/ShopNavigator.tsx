@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { OrderDetailScreen } from '@/screens/OrderDetail';
+import { ProductEditorScreen } from '@/screens/ProductEditor';
+import { SyncManager } from '@/sync';
+
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { ToastHost } from './ToastHost';
+
+export function ShopNavigator(): ReactElement {
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* `getId` gives each record its own screen, so that an alert never reuses another's state. */}
+        <Stack.Screen
+          name="OrderDetail"
+          component={OrderDetailScreen}
+          getId={({ params }) => params.orderId}
+        />
+        <Stack.Screen
+          name="ProductEditor"
+          component={ProductEditorScreen}
+          getId={({ params }) => params.productId}
+        />
+      </Stack.Navigator>
+      <ToastHost />
+      <SyncManager />
+    </ThemedNavigationContainer>
+  );
+}

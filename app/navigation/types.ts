@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { OrderStatus, ProductFilter } from '@/api';
+
+export type TabParamList = {
+  Dashboard: undefined;
+  Orders: { status: OrderStatus };
+  Products: { filter: ProductFilter };
+  Inquiries: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  SignIn: undefined;
+  Register: undefined;
+  Tabs: NavigatorScreenParams<TabParamList>;
+  OrderDetail: { orderId: string };
+  ProductEditor: { productId?: string };
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

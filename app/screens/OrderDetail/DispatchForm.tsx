@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, useSubmitHandler, FormField, SheetBody } from '@/components';
+import { limits } from '@/config';
+import type { TransitionRequest } from '@/store';
+import { createOptionalTextSchema } from '@/utils/fieldSchemas';
+
+interface DispatchFormProps {
+  onSubmit: (request: TransitionRequest) => Promise<void>;
+}
+
+export function DispatchForm({ onSubmit }: DispatchFormProps): ReactElement {
+  const { t } = useTranslation();
+  const schema = z.object({
+    courier: createOptionalTextSchema(limits.referenceLength),
+    trackingRef: createOptionalTextSchema(limits.referenceLength),
+  });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { courier: '', trackingRef: '' },
+  });
+  const submitForm = useSubmitHandler(form, (values) =>
+    onSubmit({ status: 'Dispatched', ...values }),
+  );
+
+  return (
+    <SheetBody
+      footer={
+        <Button
+          label={t('order.dispatch.submit')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormField
+        form={form}
+        name="courier"
+        nextName="trackingRef"
+        label={t('order.dispatch.courier')}
+        autoCapitalize="words"
+      />
+      <FormField
+        form={form}
+        name="trackingRef"
+        label={t('order.dispatch.trackingRef')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </SheetBody>
+  );
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getNextStatus } from '@/api';
+import { BackHeader, QueryFallback, ScrollScreen, StatusBadge } from '@/components';
+import type { StackScreenProps } from '@/navigation/types';
+import { useFormatter, useNow, useOrder } from '@/store';
+
+import { CustomerCard } from './CustomerCard';
+import { ItemsCard } from './ItemsCard';
+import { OrderActions } from './OrderActions';
+import { type OrderSheetName, OrderSheets } from './OrderSheets';
+import { SyncBanners } from './SyncBanners';
+import { TimelineCard } from './TimelineCard';
+
+export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatter();
+  const now = useNow();
+  const { order, query } = useOrder(route.params.orderId);
+  const [openSheet, setOpenSheet] = useState<OrderSheetName | null>(null);
+
+  if (!order) {
+    return (
+      <ScrollScreen header={<BackHeader title={t('order.fallbackTitle')} />}>
+        <QueryFallback query={query} />
+      </ScrollScreen>
+    );
+  }
+
+  const nextStatus = getNextStatus(order.status);
+  return (
+    <>
+      <ScrollScreen
+        query={query}
+        header={
+          <BackHeader
+            title={t('order.title', { orderNo: order.orderNo })}
+            caption={formatDayAndTime(order.createdAt, now)}
+            action={<StatusBadge status={order.status} />}
+          />
+        }
+        toolbar={<SyncBanners orderId={order.id} />}
+        footer={
+          nextStatus && (
+            <OrderActions order={order} nextStatus={nextStatus} onOpenSheet={setOpenSheet} />
+          )
+        }
+      >
+        <TimelineCard order={order} now={now} />
+        <CustomerCard order={order} />
+        <ItemsCard order={order} />
+      </ScrollScreen>
+      <OrderSheets order={order} openSheet={openSheet} onClose={() => setOpenSheet(null)} />
+    </>
+  );
+}

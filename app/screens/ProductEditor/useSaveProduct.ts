@@ -1,0 +1,59 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useRef, useState } from 'react';
+
+import { api, getErrorResponse, type Product } from '@/api';
+
+import { getProductChanges } from './productChanges';
+import type { ProductForm, ProductValues } from './productSchema';
+
+/** Returns a function that creates or updates the product. Repeated calls create it only once. */
+export function useSaveProduct(
+  form: ProductForm,
+  product: Product | undefined,
+): (values: ProductValues) => Promise<Product> {
+  const [createProduct] = api.useCreateProductMutation();
+  const [updateProduct] = api.useUpdateProductMutation();
+  const [fetchProduct] = api.useLazyGetProductQuery();
+  const [idempotencyKey] = useState(() => nanoid());
+  // The state of the product that the vendor's edits are relative to.
+  const baselineRef = useRef(product);
+
+  // The stock field follows sales made meanwhile, until the vendor edits it.
+  const stockPacks = product?.stockPacks;
+  const isStockEdited = Boolean(form.formState.dirtyFields.stockPacks);
+  useEffect(() => {
+    if (baselineRef.current && stockPacks !== undefined && !isStockEdited) {
+      baselineRef.current = { ...baselineRef.current, stockPacks };
+      form.resetField('stockPacks', { defaultValue: String(stockPacks) });
+    }
+  }, [form, isStockEdited, stockPacks]);
+
+  async function saveChanges(values: ProductValues, baseline: Product): Promise<Product> {
+    const { id } = baseline;
+    const updateProductRequest = getProductChanges(values, baseline);
+    if (Object.keys(updateProductRequest).length === 0) {
+      return baseline;
+    }
+    try {
+      return await updateProduct({ id, updateProductRequest }).unwrap();
+    } catch (error) {
+      // The error tells the vendor the new stock, so saving again overwrites it knowingly.
+      if (getErrorResponse(error)?.body.code === 'stockChanged') {
+        const currentProduct = await fetchProduct({ id }).unwrap();
+        baselineRef.current = { ...baseline, stockPacks: currentProduct.stockPacks };
+      }
+      throw error;
+    }
+  }
+
+  return async (values) => {
+    // After a lost response, the repeat returns the first attempt's product. Edits made since
+    // then differ from it, and follow as an update.
+    baselineRef.current ??= await createProduct({
+      createProductRequest: { ...values, idempotencyKey },
+    }).unwrap();
+    const savedProduct = await saveChanges(values, baselineRef.current);
+    baselineRef.current = { ...savedProduct, ...values };
+    return savedProduct;
+  };
+}

@@ -1,0 +1,41 @@
+import { canTransition, type Order, type OrderCounts, type OrderStatus } from '@/api';
+
+import type { OutboxEntry, TransitionRequest } from './outboxSlice';
+
+function applyTransition(order: Order, request: TransitionRequest, queuedAt: string): Order {
+  if (!canTransition(order.status, request.status)) {
+    return order;
+  }
+  return {
+    ...order,
+    status: request.status,
+    courier: request.courier ?? order.courier,
+    trackingRef: request.trackingRef ?? order.trackingRef,
+    cancelReason: request.cancelReason ?? order.cancelReason,
+    history: [...order.history, { status: request.status, at: queuedAt }],
+  };
+}
+
+function applyEntry(order: Order, { change, queuedAt }: OutboxEntry): Order {
+  return applyTransition(order, change.request, queuedAt);
+}
+
+/** Returns the order as it will be once its queued entries are sent. Applied entries are skipped. */
+export function overlayOrder(order: Order, entries: OutboxEntry[]): Order {
+  return entries.filter((entry) => entry.orderId === order.id).reduce(applyEntry, order);
+}
+
+export function moveOrderCount(
+  counts: OrderCounts,
+  sourceStatus: OrderStatus,
+  targetStatus: OrderStatus,
+): OrderCounts {
+  if (sourceStatus === targetStatus || counts[sourceStatus] === 0) {
+    return counts;
+  }
+  return {
+    ...counts,
+    [sourceStatus]: counts[sourceStatus] - 1,
+    [targetStatus]: counts[targetStatus] + 1,
+  };
+}

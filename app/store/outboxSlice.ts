@@ -1,0 +1,79 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ErrorBody, UpdateOrderStatusRequest } from '@/api';
+
+export type TransitionRequest = Omit<UpdateOrderStatusRequest, 'occurredAt' | 'sentAt'>;
+
+export type OrderChange = { kind: 'transition'; request: TransitionRequest };
+
+export interface OutboxEntry {
+  /** Equal for repeats of one change, so that a double tap queues it once. */
+  id: string;
+  vendorId: string;
+  orderId: string;
+  orderNo: number;
+  change: OrderChange;
+  /** The phone's clock at the tap. The server corrects it using `sentAt`. */
+  queuedAt: string;
+  serverErrorCount: number;
+}
+
+export interface Rejection extends OutboxEntry {
+  error: ErrorBody;
+}
+
+interface OutboxState {
+  entries: OutboxEntry[];
+  rejections: Rejection[];
+}
+
+const initialState: OutboxState = { entries: [], rejections: [] };
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    addEntry(state, { payload: entry }: PayloadAction<OutboxEntry>) {
+      if (!state.entries.some(({ id }) => id === entry.id)) {
+        state.entries.push(entry);
+      }
+      state.rejections = state.rejections.filter(({ id }) => id !== entry.id);
+    },
+    removeEntry(state, { payload: entryId }: PayloadAction<string>) {
+      state.entries = state.entries.filter(({ id }) => id !== entryId);
+    },
+    /** Also drops the order's later transitions, which assumed that this entry would succeed. */
+    rejectEntry(state, { payload: rejection }: PayloadAction<Rejection>) {
+      state.entries = state.entries.filter(({ id, orderId, change }) => {
+        const isDependent = orderId === rejection.orderId && change.kind === 'transition';
+        return id !== rejection.id && !isDependent;
+      });
+      state.rejections.push(rejection);
+    },
+    dismissRejection(state, { payload: rejectionId }: PayloadAction<string>) {
+      state.rejections = state.rejections.filter(({ id }) => id !== rejectionId);
+    },
+    countServerError(state, { payload: entryId }: PayloadAction<string>) {
+      const entry = state.entries.find(({ id }) => id === entryId);
+      if (entry) {
+        entry.serverErrorCount += 1;
+      }
+    },
+    retryOrderEntries(state, { payload: orderId }: PayloadAction<string>) {
+      for (const entry of state.entries) {
+        if (entry.orderId === orderId) {
+          entry.serverErrorCount = 0;
+        }
+      }
+    },
+  },
+});
+
+export const {
+  addEntry,
+  removeEntry,
+  rejectEntry,
+  dismissRejection,
+  countServerError,
+  retryOrderEntries,
+} = outboxSlice.actions;
