@@ -8,8 +8,8 @@ export const limits = {
   shopNameLength: { min: 2, max: 60 },
   productNameLength: { min: 2, max: 80 },
   descriptionLength: 1000,
-  addressLength: 300,
-  reasonLength: 200,
-  referenceLength: 80,
+  addressLength: 500,
+  reasonLength: 500,
+  referenceLength: 100,
   searchLength: 80,
 };

@@ -50,7 +50,7 @@ export function createPhoneSchema(): FieldSchema<string> {
         .replace(/\p{Pd}/gu, '-')
         .trim(),
     )
-    .refine((text) => /^\+?\d{6,15}$/.test(text.replace(/[\s().-]/g, '')), t('validation.phone'));
+    .refine((text) => /^\+?\d{5,15}$/.test(text.replace(/[\s().-]/g, '')), t('validation.phone'));
 }
 
 function getDecimalErrorMessage(error: DecimalError, fractionDigits: number): string {

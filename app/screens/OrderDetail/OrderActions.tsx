@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { canTransition, type NextStatus, type Order } from '@/api';
 import { Button, Column, Row } from '@/components';
@@ -41,7 +41,7 @@ export function OrderActions({ order, nextStatus, onOpenSheet }: OrderActionsPro
   }
 
   return (
-    <Row gap="sm" style={isLocked && styles.locked}>
+    <Row gap="sm">
       {canTransition(order.status, 'Cancelled') && (
         <Button
           variant="secondary"
@@ -56,10 +56,7 @@ export function OrderActions({ order, nextStatus, onOpenSheet }: OrderActionsPro
           onPress={advanceOrder}
         />
       </Column>
+      {isLocked && <Pressable accessible={false} style={StyleSheet.absoluteFill} />}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  locked: { pointerEvents: 'none' },
-});
