@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildOrder,
+  fillFields,
+  pressButton,
+  renderApp,
+  type RenderOptions,
+} from '../../../dev/testing';
+
+const STOCK_ERROR = {
+  code: 'insufficientStock',
+  message: 'Not enough stock for Roasted Almonds',
+} as const;
+
+async function renderOrderDetail(order = buildOrder(), options?: RenderOptions) {
+  const app = await renderApp({ orders: [order], ...options });
+  await pressButton(/Meera Nair/);
+  return app;
+}
+
+it('shows the items, totals, address and note', async () => {
+  await renderOrderDetail(buildOrder({ deliveryFeeMinor: 60_00, note: 'Ring twice.' }));
+
+  expect(screen.getByText('500 g · 2 × ₹1,200.00')).toBeOnTheScreen();
+  expect(screen.getByText('₹2,460.00')).toBeOnTheScreen();
+  expect(screen.getByText(/14 Lake View Road/)).toBeOnTheScreen();
+  expect(screen.getByText('Ring twice.')).toBeOnTheScreen();
+});
+
+it('shows times in the shop’s zone on a phone in another zone', async () => {
+  const locale = { languageTag: 'en-IN', currency: 'INR', timeZone: 'Asia/Dubai' };
+  const order = buildOrder({ status: 'Delivered', createdAt: '2026-05-31T18:45:00Z' });
+
+  await renderOrderDetail(order, { services: { locale } });
+
+  expect(screen.getByRole('listitem', { name: /Delivered/ })).toHaveTextContent(/1 Jun\s12:15\sam/);
+});
+
+it('shows a confirmation before the server answers', async () => {
+  const { server } = await renderOrderDetail();
+  server.faults.delay('POST /orders/:id/status');
+
+  await pressButton('Confirm order');
+
+  expect(await screen.findByRole('button', { name: 'Dispatch order' })).toBeOnTheScreen();
+});
+
+it('returns to Pending and says why when a confirmation is rejected', async () => {
+  const { server } = await renderOrderDetail();
+  server.faults.refuse('POST /orders/:id/status', STOCK_ERROR);
+
+  await pressButton('Confirm order');
+
+  expect(await screen.findByText(STOCK_ERROR.message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm order' })).toBeOnTheScreen();
+});
+
+it('removes a rejection when it is dismissed', async () => {
+  const { server } = await renderOrderDetail();
+  server.faults.refuse('POST /orders/:id/status', STOCK_ERROR);
+  await pressButton('Confirm order');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText(STOCK_ERROR.message)).not.toBeOnTheScreen();
+});
+
+it('dispatches with the courier and tracking number', async () => {
+  const { server } = await renderOrderDetail(buildOrder({ status: 'Confirmed' }));
+
+  await pressButton('Dispatch order');
+  await fillFields({ 'Courier (optional)': 'City Express', 'Tracking number (optional)': 'CE481' });
+  await pressButton('Mark dispatched');
+
+  await waitFor(() =>
+    expect(server.state.orders).toMatchObject([
+      { status: 'Dispatched', courier: 'City Express', trackingRef: 'CE481' },
+    ]),
+  );
+});
+
+it('asks before marking an order delivered', async () => {
+  const { server } = await renderOrderDetail(buildOrder({ status: 'Dispatched' }));
+
+  await pressButton('Mark delivered');
+
+  expect(await screen.findByText('Has it been delivered?')).toBeOnTheScreen();
+  expect(server.state.orders).toMatchObject([{ status: 'Dispatched' }]);
+});
+
+it('requires a reason to cancel', async () => {
+  await renderOrderDetail();
+
+  await pressButton('Cancel');
+  await pressButton('Cancel order');
+
+  expect(await screen.findByText('Say why you’re cancelling')).toBeOnTheScreen();
+});
+
+it('offers no cancellation once the order is dispatched', async () => {
+  await renderOrderDetail(buildOrder({ status: 'Dispatched' }));
+
+  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+});
+
+it.each(['Delivered', 'Cancelled'] as const)('offers no transition from %s', async (status) => {
+  await renderOrderDetail(buildOrder({ status }));
+
+  expect(
+    screen.queryByRole('button', { name: /Cancel|Confirm|Dispatch|Mark/ }),
+  ).not.toBeOnTheScreen();
+});

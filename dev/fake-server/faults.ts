@@ -1,0 +1,41 @@
+import { type NextFunction, type RequestHandler, Router } from 'express';
+
+import type { ErrorBody } from '@/api/generated';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** A method and an Express path, such as `POST /orders/:id/status`. */
+export type Route = `${Method} /${string}`;
+
+/** Intercepts requests before they reach the routes. A fault lasts until `clear` is called. */
+export class Faults {
+  private router = Router();
+  private readonly delayedRequests: NextFunction[] = [];
+
+  readonly middleware: RequestHandler = (request, response, next) => {
+    this.router(request, response, next);
+  };
+
+  /** Holds requests until `clear` is called, so that no test depends on a timer. */
+  delay(route: Route): void {
+    this.intercept(route, (_request, _response, next) => this.delayedRequests.push(next));
+  }
+
+  fail(route: Route, status = 500): void {
+    this.refuse(route, { code: 'internalError', message: 'Something went wrong' }, status);
+  }
+
+  refuse(route: Route, body: ErrorBody, status = 409): void {
+    this.intercept(route, (_request, response) => response.status(status).json(body));
+  }
+
+  clear(): void {
+    this.router = Router();
+    this.delayedRequests.splice(0).forEach((resume) => resume());
+  }
+
+  private intercept(route: Route, handler: RequestHandler): void {
+    const [method, path] = route.split(' ') as [Method, string];
+    this.router[method.toLowerCase() as Lowercase<Method>](path, handler);
+  }
+}

@@ -1,0 +1,51 @@
+import express from 'express';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+
+import { sendHttpError } from './errors';
+import { Faults } from './faults';
+import { attachLiveServer, type LiveServer } from './live';
+import { createAuthRouter } from './routes/auth';
+import { createDashboardRouter } from './routes/dashboard';
+import { createNoticesRouter } from './routes/notices';
+import { createOrdersRouter } from './routes/orders';
+import { createProductsRouter } from './routes/products';
+import { createShopRouter } from './routes/shop';
+import type { FakeServerState } from './state';
+
+export interface FakeServer {
+  url: string;
+  state: FakeServerState;
+  faults: Faults;
+  live: LiveServer;
+  stop(): Promise<void>;
+}
+
+/** Serves the API's routes from `state`. The business rules stay with the real server's tests. */
+export async function startFakeServer(state: FakeServerState): Promise<FakeServer> {
+  const faults = new Faults();
+  const httpServer = express()
+    .use(express.json(), faults.middleware)
+    .use(createAuthRouter(state))
+    .use(createShopRouter(state))
+    .use(createProductsRouter(state))
+    .use(createOrdersRouter(state))
+    .use(createDashboardRouter(state))
+    .use(createNoticesRouter(state))
+    .use(sendHttpError)
+    .listen(0, '127.0.0.1');
+  const live = attachLiveServer(httpServer, state);
+  await once(httpServer, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
+    state,
+    faults,
+    live,
+    async stop() {
+      live.close();
+      httpServer.close().closeAllConnections();
+      await once(httpServer, 'close');
+    },
+  };
+}

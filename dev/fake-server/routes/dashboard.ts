@@ -1,0 +1,25 @@
+import { Router } from 'express';
+
+import type { Dashboard } from '@/api/generated';
+
+import type { FakeServerState } from '../state';
+import { listNewestOrders } from './orders';
+
+/** Counts every Delivered order as today's: calendar arithmetic belongs to the real server. */
+function getDashboard(state: FakeServerState): Dashboard {
+  const products = state.products.filter((product) => !product.archived);
+  const deliveredOrders = state.orders.filter((order) => order.status === 'Delivered');
+  return {
+    date: '2026-06-01',
+    todayRevenueMinor: deliveredOrders.reduce((sum, order) => sum + order.totalMinor, 0),
+    todayOrderCount: deliveredOrders.length,
+    productCount: products.length,
+    lowStockCount: products.filter((product) => product.stockPacks <= product.lowStockThreshold)
+      .length,
+    latestOrders: listNewestOrders(state).slice(0, 5),
+  };
+}
+
+export function createDashboardRouter(state: FakeServerState): Router {
+  return Router().get('/dashboard', (_request, response) => response.json(getDashboard(state)));
+}
