@@ -25,7 +25,8 @@ export default async function startStack(): Promise<() => Promise<void>> {
   process.env.E2E_DATABASE_URL = databaseUrl;
   process.env.SERVER_URL = server.url;
 
-  const previewServer = await preview(viteConfig);
+  // The proxy would log an error for each socket that a closing page resets.
+  const previewServer = await preview({ ...viteConfig, logLevel: 'silent' });
   const { port } = previewServer.httpServer.address() as AddressInfo;
   process.env.E2E_PREVIEW_URL = `http://127.0.0.1:${port}`;
 

@@ -1,0 +1,57 @@
+import {
+  fillFields,
+  getButton,
+  getHeading,
+  getText,
+  openProduct,
+  openTab,
+  signIn,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const ALMOND_FIELDS = {
+  Name: 'Roasted Almonds',
+  'Pack size': '500',
+  'Price per pack': '1200.00',
+  'Stock in packs': '10',
+  'Low-stock alert at': '3',
+};
+
+test('a saved product appears in Products with its price and stock', async ({ page, shop }) => {
+  await signIn(page, shop.credentials);
+  await getButton(page, 'Add product').click();
+
+  await fillFields(page, ALMOND_FIELDS);
+  await getButton(page, 'Save product').click();
+
+  await openTab(page, 'Products');
+  await expect(getButton(page, /Roasted Almonds/)).toHaveText(/₹1,200\.00.*10 in stock/);
+});
+
+test('acceptance 3: a price of 0 blocks saving', async ({ page, shop, api }) => {
+  await signIn(page, shop.credentials);
+  await getButton(page, 'Add product').click();
+
+  await fillFields(page, { ...ALMOND_FIELDS, 'Price per pack': '0' });
+  await getButton(page, 'Save product').click();
+
+  await expect(getText(page, 'Enter a price above 0')).toBeVisible();
+  await expect(getHeading(page, 'New product')).toBeVisible();
+  expect(await api.listProducts()).toEqual({ items: [] });
+});
+
+test('saving the editor keeps a sale that was confirmed meanwhile', async ({ page, shop, api }) => {
+  const almonds = await shop.createProduct({ stockPacks: 10 });
+  await signIn(page, shop.credentials);
+  await openProduct(page, almonds.name);
+  await fillFields(page, { Description: 'New harvest' });
+  await shop.placeOrder(almonds, 2, ['Confirmed']);
+
+  await getButton(page, 'Save product').click();
+
+  await expect(getText(page, 'Roasted Almonds saved')).toBeVisible();
+  expect(await api.getProduct(almonds.id)).toMatchObject({
+    description: 'New harvest',
+    stockPacks: 8,
+  });
+});
