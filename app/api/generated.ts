@@ -274,6 +274,33 @@ export type Dashboard = {
   lowStockCount: number;
   latestOrders: Order[];
 };
+export type LiveEvent =
+  | {
+      type: 'resync';
+    }
+  | {
+      type: 'pong';
+    }
+  | {
+      id: string;
+      type: 'order';
+    }
+  | {
+      id: string;
+      type: 'product';
+    }
+  | {
+      id: string;
+      type: 'notice';
+    }
+  | {
+      id: string;
+      type: 'thread';
+    }
+  | {
+      id: string;
+      type: 'shop';
+    };
 export type NoticeType = 'newOrder' | 'payment' | 'lowStock' | 'inquiry';
 export type Notice = {
   id: string;

@@ -4,7 +4,7 @@ use axum::{
 };
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use super::socket::serve_socket;
+use super::{model::LiveEvent, socket::serve_socket};
 use crate::{
     error::{ApiError, ApiResult},
     state::AppState,
@@ -24,7 +24,7 @@ pub fn build_routes() -> OpenApiRouter<AppState> {
 #[utoipa::path(
     get, path = "/live", tag = "live",
     security(()),
-    responses((status = SWITCHING_PROTOCOLS)),
+    responses((status = SWITCHING_PROTOCOLS, body = LiveEvent, description = "Each message")),
 )]
 async fn open_live_socket(
     State(state): State<AppState>,
