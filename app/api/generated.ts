@@ -2,21 +2,13 @@ import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/login`,
-        method: 'POST',
-        body: queryArg.credentials,
-      }),
+      query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.credentials }),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
       query: () => ({ url: `/auth/logout`, method: 'POST' }),
     }),
     registerVendor: build.mutation<RegisterVendorApiResponse, RegisterVendorApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/register`,
-        method: 'POST',
-        body: queryArg.credentials,
-      }),
+      query: (queryArg) => ({ url: `/auth/register`, method: 'POST', body: queryArg.credentials }),
     }),
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
       query: () => ({ url: `/dashboard` }),
@@ -50,9 +42,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/orders/counts` }),
     }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-      query: (queryArg) => ({
-        url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: (queryArg) => ({ url: `/orders/${encodeURIComponent(String(queryArg.id))}` }),
     }),
     updateOrderStatus: build.mutation<UpdateOrderStatusApiResponse, UpdateOrderStatusApiArg>({
       query: (queryArg) => ({
@@ -72,9 +62,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
-      query: (queryArg) => ({
-        url: `/products/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: (queryArg) => ({ url: `/products/${encodeURIComponent(String(queryArg.id))}` }),
     }),
     deleteProduct: build.mutation<DeleteProductApiResponse, DeleteProductApiArg>({
       query: (queryArg) => ({
@@ -93,11 +81,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/shop` }),
     }),
     saveShop: build.mutation<SaveShopApiResponse, SaveShopApiArg>({
-      query: (queryArg) => ({
-        url: `/shop`,
-        method: 'PUT',
-        body: queryArg.saveShopRequest,
-      }),
+      query: (queryArg) => ({ url: `/shop`, method: 'PUT', body: queryArg.saveShopRequest }),
     }),
     getShopOptions: build.query<GetShopOptionsApiResponse, GetShopOptionsApiArg>({
       query: () => ({ url: `/shop/options` }),
