@@ -16,6 +16,9 @@ const injectedRtkApi = api.injectEndpoints({
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    getImageFile: build.query<GetImageFileApiResponse, GetImageFileApiArg>({
+      query: (queryArg) => ({ url: `/images/${encodeURIComponent(String(queryArg.fileName))}` }),
+    }),
     openLiveSocket: build.query<OpenLiveSocketApiResponse, OpenLiveSocketApiArg>({
       query: () => ({ url: `/live` }),
     }),
@@ -77,6 +80,45 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.updateProductRequest,
       }),
     }),
+    reorderProductImages: build.mutation<
+      ReorderProductImagesApiResponse,
+      ReorderProductImagesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}/images`,
+        method: 'PUT',
+        body: queryArg.reorderProductImagesRequest,
+      }),
+    }),
+    uploadProductImage: build.mutation<UploadProductImageApiResponse, UploadProductImageApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}/images`,
+        method: 'POST',
+        body: queryArg.imageUpload,
+      }),
+    }),
+    deleteProductImage: build.mutation<DeleteProductImageApiResponse, DeleteProductImageApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}/images/${encodeURIComponent(String(queryArg.fileName))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listStockChanges: build.query<ListStockChangesApiResponse, ListStockChangesApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}/stock-changes`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createStockChange: build.mutation<CreateStockChangeApiResponse, CreateStockChangeApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}/stock-changes`,
+        method: 'POST',
+        body: queryArg.createStockChangeRequest,
+      }),
+    }),
     getShop: build.query<GetShopApiResponse, GetShopApiArg>({
       query: () => ({ url: `/shop` }),
     }),
@@ -104,6 +146,10 @@ export type GetDashboardApiResponse = /** status 200 undefined */ Dashboard;
 export type GetDashboardApiArg = void;
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type GetImageFileApiResponse = /** status 200 undefined */ Blob;
+export type GetImageFileApiArg = {
+  fileName: string;
+};
 export type OpenLiveSocketApiResponse = unknown;
 export type OpenLiveSocketApiArg = void;
 export type ListNoticesApiResponse = /** status 200 undefined */ NoticePage;
@@ -151,6 +197,34 @@ export type UpdateProductApiArg = {
   id: string;
   updateProductRequest: UpdateProductRequest;
 };
+export type ReorderProductImagesApiResponse = /** status 200 undefined */ Product;
+export type ReorderProductImagesApiArg = {
+  id: string;
+  reorderProductImagesRequest: ReorderProductImagesRequest;
+};
+export type UploadProductImageApiResponse = /** status 201 undefined */ Product;
+export type UploadProductImageApiArg = {
+  id: string;
+  imageUpload: ImageUpload;
+};
+export type DeleteProductImageApiResponse = /** status 200 undefined */ Product;
+export type DeleteProductImageApiArg = {
+  id: string;
+  fileName: string;
+};
+export type ListStockChangesApiResponse = /** status 200 undefined */ StockChangePage;
+export type ListStockChangesApiArg = {
+  id: string;
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** Page size. Defaults to 50. */
+  limit?: number;
+};
+export type CreateStockChangeApiResponse = /** status 201 undefined */ Product;
+export type CreateStockChangeApiArg = {
+  id: string;
+  createStockChangeRequest: CreateStockChangeRequest;
+};
 export type GetShopApiResponse = /** status 200 undefined */ Shop;
 export type GetShopApiArg = void;
 export type SaveShopApiResponse = /** status 200 undefined */ Shop;
@@ -188,6 +262,8 @@ export type ErrorCode =
   | 'insufficientStock'
   | 'statusAlreadyReached'
   | 'invalidTransition'
+  | 'imageLimitReached'
+  | 'imagesChanged'
   | 'serviceUnavailable'
   | 'internalError';
 export type ErrorBody = {
@@ -217,6 +293,8 @@ export type OrderItem = {
   priceMinor: number;
   qty: number;
   lineMinor: number;
+  /** The product's present cover. It is not part of the stored snapshot. */
+  thumbnailUrl: string | null;
 };
 export type PaymentState = 'Unpaid' | 'Partial' | 'Paid';
 export type OrderHistoryEntry = {
@@ -338,6 +416,11 @@ export type Product = {
   lowStockThreshold: number;
   visible: boolean;
   archived: boolean;
+  /** Relative to the server's address. The first is the cover. */
+  imageUrls: string[];
+  thumbnailUrl: string | null;
+  /** Whole days of stock at the last 30 days' rate of sale. Only for low stock that has sales. */
+  stockDaysLeft: number | null;
   updatedAt: string;
 };
 export type ProductList = {
@@ -376,6 +459,40 @@ export type UpdateProductRequest = {
   visible?: boolean | null;
   /** False restores an archived product, which stays hidden unless `visible` is true. */
   archived?: boolean | null;
+};
+export type ReorderProductImagesRequest = {
+  /** All of the product's `imageUrls` in their new order, the cover first. */
+  imageUrls: string[];
+};
+export type ImageUpload = {
+  /** JPEG, PNG or WebP of up to 10 MiB and 8,000 pixels a side. */
+  image: Blob;
+  idempotencyKey?: string;
+};
+export type StockReason =
+  'openingBalance' | 'orderConfirmed' | 'orderCancelled' | 'restock' | 'stockCount' | 'spoilage';
+export type StockChange = {
+  id: string;
+  reason: StockReason;
+  deltaPacks: number;
+  /** The stock after this change. */
+  balancePacks: number;
+  note: string | null;
+  orderId: string | null;
+  orderNo: number | null;
+  createdAt: string;
+};
+export type StockChangePage = {
+  items: StockChange[];
+  nextCursor: string | null;
+};
+export type ManualStockReason = 'restock' | 'stockCount' | 'spoilage';
+export type CreateStockChangeRequest = {
+  reason: ManualStockReason;
+  /** Packs received or spoiled, or the counted total for `stockCount`. */
+  packs: number;
+  note?: string | null;
+  idempotencyKey?: string | null;
 };
 export type Shop = {
   id: string;

@@ -11,8 +11,16 @@ CREATE TABLE stock_changes (
     reason stock_reason NOT NULL,
     delta_packs integer NOT NULL,
     balance_packs integer NOT NULL,
+    note text,
+    idempotency_key text,
     created_at timestamptz NOT NULL DEFAULT now()
 );
 
 CREATE INDEX stock_changes_by_product ON stock_changes (product_id, sequence_no);
 CREATE INDEX stock_changes_by_order ON stock_changes (order_id);
+
+CREATE INDEX stock_changes_by_sale_time ON stock_changes (product_id, created_at)
+INCLUDE (delta_packs) WHERE order_id IS NOT NULL;
+
+CREATE UNIQUE INDEX stock_changes_by_idempotency_key ON stock_changes (product_id, idempotency_key)
+WHERE idempotency_key IS NOT NULL;

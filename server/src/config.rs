@@ -1,4 +1,4 @@
-use std::{net::SocketAddr, num::NonZeroU32};
+use std::{net::SocketAddr, num::NonZeroU32, path::PathBuf};
 
 use axum_client_ip::ClientIpSource;
 use clap::Parser;
@@ -17,6 +17,10 @@ pub struct Config {
     /// IP address and port to listen on.
     #[arg(long, env, default_value = "127.0.0.1:8080")]
     pub bind_address: SocketAddr,
+
+    /// Directory of product photos, created if missing. All instances must share it.
+    #[arg(long, env, default_value = "images")]
+    pub image_directory: PathBuf,
 
     /// Source of the client address for throttling, e.g. RightmostXForwardedFor behind a proxy.
     #[arg(long, env, default_value = "ConnectInfo")]

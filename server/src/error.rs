@@ -1,4 +1,4 @@
-use std::collections::BTreeMap;
+use std::{collections::BTreeMap, io};
 
 use uuid::Uuid;
 
@@ -53,9 +53,17 @@ pub enum ApiError {
     StatusAlreadyReached(OrderStatus),
     #[error("A {from:?} order cannot be marked {to:?}")]
     InvalidTransition { from: OrderStatus, to: OrderStatus },
+    #[error("This photo is larger than {limit_mib} MiB. Choose a smaller one")]
+    ImageTooLarge { limit_mib: usize },
+    #[error("A product can have up to {limit} photos. Remove one to add another")]
+    ImageLimitReached { limit: usize },
+    #[error("The photos changed while you were editing. Check them and save again")]
+    ImagesChanged,
 
     #[error("Anjeer is unavailable right now. Try again in a moment")]
     DatabaseUnavailable(#[source] sqlx::Error),
+    #[error("Photos are unavailable right now. Try again in a moment")]
+    ImageStorageUnavailable(#[from] io::Error),
     #[error("Something went wrong on our side. Try again")]
     Internal(#[from] anyhow::Error),
 }
@@ -76,12 +84,13 @@ impl From<sqlx::Error> for ApiError {
     }
 }
 
-const TRANSIENT_SQLSTATE_CLASSES: [&str; 6] = [
+const TRANSIENT_SQLSTATE_CLASSES: [&str; 7] = [
     "08", // connection_exception
     "28", // invalid_authorization_specification
     "3D", // invalid_catalog_name
     "40", // transaction_rollback
     "53", // insufficient_resources
+    "55", // object_not_in_prerequisite_state
     "57", // operator_intervention
 ];
 

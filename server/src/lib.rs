@@ -1,11 +1,13 @@
 //! HTTP and WebSocket API of the Anjeer vendor app.
 
 mod auth;
+mod blocking;
 mod config;
 mod dashboard;
 mod error;
 mod health;
 mod http;
+mod images;
 mod live;
 mod notices;
 mod orders;

@@ -1,5 +1,5 @@
 use axum::{Router, extract::DefaultBodyLimit};
-use tower_http::trace::TraceLayer;
+use tower_http::{CompressionLevel, compression::CompressionLayer, trace::TraceLayer};
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
@@ -13,8 +13,9 @@ use crate::{
         extract::MAX_JSON_BODY_BYTES,
         openapi::{ApiDocument, add_error_responses},
     },
-    live, notices, orders, products, shops,
+    images, live, notices, orders, products, shops,
     state::AppState,
+    stock,
 };
 
 pub fn build_router(config: &Config, state: AppState) -> Router {
@@ -23,6 +24,7 @@ pub fn build_router(config: &Config, state: AppState) -> Router {
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
         .layer(config.client_ip_source.clone().into_extension())
+        .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
         .layer(TraceLayer::new_for_http())
         .with_state(state)
 }
@@ -40,9 +42,11 @@ fn merge_feature_routes() -> OpenApiRouter<AppState> {
         .merge(auth::build_routes())
         .merge(dashboard::build_routes())
         .merge(health::build_routes())
+        .merge(images::build_routes())
         .merge(live::build_routes())
         .merge(notices::build_routes())
         .merge(orders::build_routes())
         .merge(products::build_routes())
         .merge(shops::build_routes())
+        .merge(stock::build_routes())
 }

@@ -7,6 +7,7 @@ use tokio::net::{TcpListener, TcpStream};
 
 use crate::{
     config::Config,
+    images::ImageStorage,
     live::{self, EventHub},
     router::build_router,
     state::AppState,
@@ -35,6 +36,9 @@ impl Server {
             .await
             .context("cannot apply the migrations")?;
 
+        let image_storage = ImageStorage::open(&config.image_directory)
+            .await
+            .with_context(|| format!("cannot open IMAGE_DIRECTORY {:?}", config.image_directory))?;
         let event_listener = live::connect_listener(&pool).await?;
         let tcp_listener = TcpListener::bind(config.bind_address)
             .await
@@ -42,6 +46,7 @@ impl Server {
         let state = AppState {
             pool,
             event_hub: EventHub::default(),
+            image_storage,
         };
         let router = build_router(config, state.clone());
         Ok(Self {

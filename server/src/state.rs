@@ -1,9 +1,10 @@
 use sqlx::PgPool;
 
-use crate::live::EventHub;
+use crate::{images::ImageStorage, live::EventHub};
 
 #[derive(Clone)]
 pub struct AppState {
     pub pool: PgPool,
     pub event_hub: EventHub,
+    pub image_storage: ImageStorage,
 }

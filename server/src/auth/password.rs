@@ -2,9 +2,12 @@ use argon2::{
     Argon2,
     password_hash::{PasswordHasher, PasswordVerifier, phc::PasswordHash},
 };
-use tokio::{sync::Semaphore, task::spawn_blocking};
+use tokio::sync::Semaphore;
 
-use crate::error::{ApiError, ApiResult};
+use crate::{
+    blocking::run_blocking_task,
+    error::{ApiError, ApiResult},
+};
 
 /// A hash takes 19 MiB and a whole core, so a burst of sign-ins has to queue.
 static HASHING_PERMITS: Semaphore = Semaphore::const_new(2);
@@ -19,30 +22,13 @@ pub fn validate_new_password(field: &str, password: &str) -> ApiResult<()> {
 }
 
 pub async fn hash_password(password: String) -> anyhow::Result<String> {
-    run_hashing_task(move || {
-        let password_hash = Argon2::default().hash_password(password.as_bytes())?;
-        Ok(password_hash.to_string())
-    })
-    .await
+    let task = move || Argon2::default().hash_password(password.as_bytes());
+    let password_hash = run_blocking_task(&HASHING_PERMITS, task).await??;
+    Ok(password_hash.to_string())
 }
 
 pub async fn verify_password(password: String, password_hash: &str) -> anyhow::Result<bool> {
     let password_hash = PasswordHash::new(password_hash)?;
-    run_hashing_task(move || {
-        let result = Argon2::default().verify_password(password.as_bytes(), &password_hash);
-        Ok(result.is_ok())
-    })
-    .await
-}
-
-async fn run_hashing_task<T: Send + 'static>(
-    task: impl FnOnce() -> anyhow::Result<T> + Send + 'static,
-) -> anyhow::Result<T> {
-    let permit = HASHING_PERMITS.acquire().await?;
-    spawn_blocking(move || {
-        // The task owns the permit because it keeps running when the request is cancelled.
-        let _permit = permit;
-        task()
-    })
-    .await?
+    let task = move || Argon2::default().verify_password(password.as_bytes(), &password_hash);
+    Ok(run_blocking_task(&HASHING_PERMITS, task).await?.is_ok())
 }

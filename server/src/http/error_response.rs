@@ -45,6 +45,8 @@ enum ErrorCode {
     InsufficientStock,
     StatusAlreadyReached,
     InvalidTransition,
+    ImageLimitReached,
+    ImagesChanged,
     ServiceUnavailable,
     InternalError,
 }
@@ -69,7 +71,12 @@ impl From<&ApiError> for ErrorCode {
             ApiError::InsufficientStock { .. } => Self::InsufficientStock,
             ApiError::StatusAlreadyReached(_) => Self::StatusAlreadyReached,
             ApiError::InvalidTransition { .. } => Self::InvalidTransition,
-            ApiError::DatabaseUnavailable(_) => Self::ServiceUnavailable,
+            ApiError::ImageTooLarge { .. } => Self::PayloadTooLarge,
+            ApiError::ImageLimitReached { .. } => Self::ImageLimitReached,
+            ApiError::ImagesChanged => Self::ImagesChanged,
+            ApiError::DatabaseUnavailable(_) | ApiError::ImageStorageUnavailable(_) => {
+                Self::ServiceUnavailable
+            }
             ApiError::Internal(_) => Self::InternalError,
         }
     }
@@ -92,7 +99,9 @@ impl ErrorCode {
             | Self::StockChanged
             | Self::InsufficientStock
             | Self::StatusAlreadyReached
-            | Self::InvalidTransition => StatusCode::CONFLICT,
+            | Self::InvalidTransition
+            | Self::ImageLimitReached
+            | Self::ImagesChanged => StatusCode::CONFLICT,
             Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
             Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
         }

@@ -4,7 +4,7 @@ use serde::{Deserialize, Deserializer, de::Error};
 use validator::{ValidateEmail, ValidationError};
 
 const MAX_AMOUNT_MINOR: i64 = 1_000_000_000_000;
-const MAX_PACK_COUNT: i32 = 1_000_000;
+pub const MAX_PACK_COUNT: i32 = 1_000_000;
 
 pub type ValidationResult = Result<(), ValidationError>;
 
@@ -74,7 +74,7 @@ pub fn validate_pack_count(pack_count: i32) -> ValidationResult {
 
 pub fn validate_idempotency_key(key: &str) -> ValidationResult {
     check_rule(
-        (1..=100).contains(&key.chars().count()),
-        "idempotencyKey must have 1 to 100 characters",
+        (1..=100).contains(&key.len()) && key.bytes().all(|byte| byte.is_ascii_graphic()),
+        "idempotencyKey must have 1 to 100 visible ASCII characters",
     )
 }

@@ -1,5 +1,6 @@
 //! Orders and their status transitions. Database triggers number and price a new order.
 
+mod loading;
 mod model;
 mod queries;
 mod routes;

@@ -87,6 +87,9 @@ pub struct OrderItem {
     pub price_minor: i64,
     pub qty: i32,
     pub line_minor: i64,
+    /// The product's present cover. It is not part of the stored snapshot.
+    #[schema(required)]
+    pub thumbnail_url: Option<String>,
 }
 
 #[derive(Deserialize, Serialize, ToSchema)]

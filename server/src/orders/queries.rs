@@ -2,9 +2,12 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool, types::Json};
 use uuid::Uuid;
 
-use super::model::{
-    Order, OrderCounts, OrderFilter, OrderHistoryEntry, OrderItem, OrderStatus,
-    UpdateOrderStatusRequest,
+use super::{
+    loading::load_orders,
+    model::{
+        Order, OrderCounts, OrderFilter, OrderHistoryEntry, OrderItem, OrderStatus,
+        UpdateOrderStatusRequest,
+    },
 };
 use crate::error::{ApiError, ApiResult};
 
@@ -60,39 +63,6 @@ pub async fn list_orders(
         }
     };
     load_orders(connection, shop_id, &order_ids).await
-}
-
-pub async fn get_order(
-    connection: &mut PgConnection,
-    shop_id: Uuid,
-    order_id: Uuid,
-) -> ApiResult<Order> {
-    let mut orders = load_orders(connection, shop_id, &[order_id]).await?;
-    orders.pop().ok_or(ApiError::NotFound("order"))
-}
-
-async fn load_orders(
-    connection: &mut PgConnection,
-    shop_id: Uuid,
-    order_ids: &[Uuid],
-) -> sqlx::Result<Vec<Order>> {
-    sqlx::query_as!(
-        Order,
-        r#"
-        SELECT id, order_no, customer_name, customer_phone, delivery_address, note,
-            status AS "status: _", source AS "source: _", items AS "items: _",
-            subtotal_minor, delivery_fee_minor, total_minor, paid_minor,
-            payment_state AS "payment_state: _", courier, tracking_ref, cancel_reason,
-            history AS "history: _", created_at
-        FROM orders
-        WHERE shop_id = $1 AND id = ANY($2)
-        ORDER BY order_no DESC
-        "#,
-        shop_id,
-        order_ids,
-    )
-    .fetch_all(connection)
-    .await
 }
 
 pub async fn count_orders(pool: &PgPool, shop_id: Uuid) -> sqlx::Result<OrderCounts> {

@@ -4,6 +4,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
+    loading,
     model::{Order, OrderStatus, UpdateOrderStatusRequest},
     queries::{self, LockedOrder},
 };
@@ -34,7 +35,7 @@ pub async fn transition_order(
         change_stock(connection, &change).await?;
     }
     queries::update_status(connection, order_id, request, occurred_at).await?;
-    queries::get_order(connection, shop_id, order_id).await
+    loading::get_order(connection, shop_id, order_id).await
 }
 
 fn check_transition(order: &LockedOrder, request: &UpdateOrderStatusRequest) -> ApiResult<()> {
@@ -80,9 +81,8 @@ fn build_stock_change(
         *deltas.entry(item.product_id).or_default() += sign * item.qty;
     }
     Some(NewStockChange {
-        reason,
-        deltas,
         order_id: Some(order.id),
         occurred_at,
+        ..NewStockChange::new(reason, deltas)
     })
 }

@@ -5,13 +5,22 @@ use uuid::Uuid;
 
 use super::{
     constraints::{check_name_available, check_product_limit, is_on_open_order, lock_catalogue},
-    model::{CreateProductRequest, Product, ProductDeletion, UpdateProductRequest},
+    model::{CreateProductRequest, Product, UpdateProductRequest},
     queries,
 };
 use crate::{
     error::{ApiError, ApiResult},
+    images::list_image_ids,
     stock::{NewStockChange, StockReason, change_stock},
 };
+
+pub enum RemovalOutcome {
+    Archived,
+    /// The caller deletes the files of `image_ids` after the commit.
+    Deleted {
+        image_ids: Vec<Uuid>,
+    },
+}
 
 pub async fn add_product(
     connection: &mut PgConnection,
@@ -29,8 +38,10 @@ pub async fn add_product(
     check_name_available(connection, shop_id, &request.name, None).await?;
 
     let product_id = queries::insert_product(connection, shop_id, request).await?;
-    let change =
-        NewStockChange::for_product(product_id, StockReason::OpeningBalance, request.stock_packs);
+    let change = NewStockChange::new(
+        StockReason::OpeningBalance,
+        [(product_id, request.stock_packs)],
+    );
     change_stock(connection, &change).await?;
     queries::get_product(connection, shop_id, product_id).await
 }
@@ -50,7 +61,7 @@ pub async fn edit_product(
 
     queries::update_product(connection, product_id, request).await?;
     if delta_packs != 0 {
-        let change = NewStockChange::for_product(product_id, StockReason::StockCount, delta_packs);
+        let change = NewStockChange::new(StockReason::StockCount, [(product_id, delta_packs)]);
         change_stock(connection, &change).await?;
     }
     queries::get_product(connection, shop_id, product_id).await
@@ -60,21 +71,21 @@ pub async fn remove_product(
     connection: &mut PgConnection,
     shop_id: Uuid,
     product_id: Uuid,
-) -> ApiResult<ProductDeletion> {
+) -> ApiResult<RemovalOutcome> {
     lock_catalogue(connection, shop_id).await?;
     queries::lock_product(connection, shop_id, product_id).await?;
 
-    let archived = is_on_open_order(connection, shop_id, product_id).await?;
-    if archived {
+    if is_on_open_order(connection, shop_id, product_id).await? {
         let request = UpdateProductRequest {
             archived: Some(true),
             ..Default::default()
         };
         queries::update_product(connection, product_id, &request).await?;
-    } else {
-        queries::delete_product(connection, product_id).await?;
+        return Ok(RemovalOutcome::Archived);
     }
-    Ok(ProductDeletion { archived })
+    let image_ids = list_image_ids(connection, product_id).await?;
+    queries::delete_product(connection, product_id).await?;
+    Ok(RemovalOutcome::Deleted { image_ids })
 }
 
 /// Rejects a stock value based on a stale read, which would undo a sale made since.

@@ -6,5 +6,6 @@ mod model;
 mod queries;
 mod routes;
 
-pub use model::PackUnit;
+pub use model::{PackUnit, Product};
+pub use queries::{get_product, lock_product};
 pub use routes::build_routes;

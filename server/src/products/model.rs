@@ -43,6 +43,13 @@ pub struct Product {
     pub low_stock_threshold: i32,
     pub visible: bool,
     pub archived: bool,
+    /// Relative to the server's address. The first is the cover.
+    pub image_urls: Vec<String>,
+    #[schema(required)]
+    pub thumbnail_url: Option<String>,
+    /// Whole days of stock at the last 30 days' rate of sale. Only for low stock that has sales.
+    #[schema(required)]
+    pub stock_days_left: Option<i64>,
     pub updated_at: DateTime<Utc>,
 }
 
@@ -79,7 +86,6 @@ pub struct CreateProductRequest {
     pub low_stock_threshold: Option<i32>,
     /// Defaults to true.
     pub visible: Option<bool>,
-    #[serde(default, deserialize_with = "trim_optional_text")]
     #[validate(custom(function = validate_idempotency_key))]
     pub idempotency_key: Option<String>,
 }

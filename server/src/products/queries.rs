@@ -1,22 +1,47 @@
-use sqlx::{PgConnection, PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::model::{CreateProductRequest, Product, UpdateProductRequest};
 use crate::error::{ApiError, ApiResult};
 
-pub async fn list_products(pool: &PgPool, shop_id: Uuid) -> sqlx::Result<Vec<Product>> {
+/// Returns the shop's products by name, or only `product_id` if it is given.
+pub async fn list_products(
+    executor: impl PgExecutor<'_>,
+    shop_id: Uuid,
+    product_id: Option<Uuid>,
+) -> sqlx::Result<Vec<Product>> {
     sqlx::query_as!(
         Product,
         r#"
         SELECT id, name, description, category AS "category: _", unit AS "unit: _", pack_size,
-            price_minor, stock_packs, low_stock_threshold, visible, archived, updated_at
+            price_minor, stock_packs, low_stock_threshold, visible, archived, updated_at,
+            ARRAY(
+                SELECT url FROM product_images
+                WHERE product_id = products.id
+                ORDER BY position
+            ) AS "image_urls!",
+            (
+                SELECT thumbnail_url FROM product_images
+                WHERE product_id = products.id
+                ORDER BY position
+                LIMIT 1
+            ) AS thumbnail_url,
+            CASE WHEN stock_packs <= low_stock_threshold AND NOT archived THEN (
+                SELECT stock_packs::bigint * 30 / -sum(delta_packs)
+                FROM stock_changes
+                WHERE product_id = products.id
+                    AND order_id IS NOT NULL
+                    AND created_at > now() - interval '30 days'
+                HAVING sum(delta_packs) < 0
+            ) END AS stock_days_left
         FROM products
-        WHERE shop_id = $1
+        WHERE shop_id = $1 AND ($2::uuid IS NULL OR id = $2)
         ORDER BY name COLLATE "und-x-icu"
         "#,
         shop_id,
+        product_id,
     )
-    .fetch_all(pool)
+    .fetch_all(executor)
     .await
 }
 
@@ -25,20 +50,8 @@ pub async fn get_product(
     shop_id: Uuid,
     product_id: Uuid,
 ) -> ApiResult<Product> {
-    sqlx::query_as!(
-        Product,
-        r#"
-        SELECT id, name, description, category AS "category: _", unit AS "unit: _", pack_size,
-            price_minor, stock_packs, low_stock_threshold, visible, archived, updated_at
-        FROM products
-        WHERE shop_id = $1 AND id = $2
-        "#,
-        shop_id,
-        product_id,
-    )
-    .fetch_optional(executor)
-    .await?
-    .ok_or(ApiError::NotFound("product"))
+    let mut products = list_products(executor, shop_id, Some(product_id)).await?;
+    products.pop().ok_or(ApiError::NotFound("product"))
 }
 
 /// Locks the product against other writers and returns its stock in packs.

@@ -36,15 +36,18 @@ pub async fn change_stock(connection: &mut PgConnection, change: &NewStockChange
             RETURNING products.id, delta.packs, products.stock_packs
         )
         INSERT INTO stock_changes (
-            product_id, delta_packs, balance_packs, reason, order_id, created_at
+            product_id, delta_packs, balance_packs, reason,
+            order_id, note, idempotency_key, created_at
         )
-        SELECT id, packs, stock_packs, $3, $4, $5
+        SELECT id, packs, stock_packs, $3, $4, nullif($5, ''), $6, $7
         FROM updated
         "#,
         &product_ids,
         &deltas,
         change.reason as _,
         change.order_id,
+        change.note,
+        change.idempotency_key,
         change.occurred_at,
     )
     .execute(connection)

@@ -1,0 +1,13 @@
+//! Product photos: `upload` → `processing` → `storage`, with their order in the database.
+
+mod gallery;
+mod model;
+mod processing;
+mod queries;
+mod routes;
+mod storage;
+mod upload;
+
+pub use queries::{list_image_ids, load_thumbnail_urls};
+pub use routes::build_routes;
+pub use storage::ImageStorage;

@@ -1,0 +1,73 @@
+use std::{io, path::Path, sync::Arc};
+
+use tokio::{
+    fs::{self, File},
+    io::AsyncWriteExt,
+    task::spawn_blocking,
+};
+use uuid::Uuid;
+
+use super::model::{EncodedImage, ImageFile};
+
+/// The image directory, which all server instances share.
+#[derive(Clone)]
+pub struct ImageStorage {
+    directory: Arc<Path>,
+}
+
+impl ImageStorage {
+    pub async fn open(directory: &Path) -> io::Result<Self> {
+        fs::create_dir_all(directory).await?;
+        Ok(Self {
+            directory: directory.into(),
+        })
+    }
+
+    /// Creates an unnamed file, which the operating system deletes when it is closed.
+    pub async fn create_temporary_file(&self) -> io::Result<File> {
+        let directory = self.directory.clone();
+        let file = spawn_blocking(|| tempfile::tempfile_in(directory)).await??;
+        Ok(file.into())
+    }
+
+    /// Stores both files durably and returns the new image's id.
+    pub async fn write_image(&self, image: &EncodedImage) -> io::Result<Uuid> {
+        let image_id = Uuid::new_v4();
+        self.write_file(ImageFile::FullSize(image_id), &image.full_size_jpeg)
+            .await?;
+        self.write_file(ImageFile::Thumbnail(image_id), &image.thumbnail_jpeg)
+            .await?;
+        File::open(&self.directory).await?.sync_all().await?;
+        Ok(image_id)
+    }
+
+    pub async fn read_file(&self, file: ImageFile) -> io::Result<Vec<u8>> {
+        fs::read(self.directory.join(file.to_file_name())).await
+    }
+
+    /// Only logs a failure: no row refers to the files any more, so the request has succeeded.
+    pub async fn delete_images(&self, image_ids: &[Uuid]) {
+        for &image_id in image_ids {
+            for file in [
+                ImageFile::FullSize(image_id),
+                ImageFile::Thumbnail(image_id),
+            ] {
+                let path = self.directory.join(file.to_file_name());
+                if let Err(error) = fs::remove_file(&path).await {
+                    tracing::warn!(%error, ?path, "cannot delete image file");
+                }
+            }
+        }
+    }
+
+    /// Renames into place, so that no reader sees a partial file.
+    async fn write_file(&self, file: ImageFile, contents: &[u8]) -> io::Result<()> {
+        let path = self.directory.join(file.to_file_name());
+        let partial_path = path.with_extension("partial");
+        let mut partial_file = File::create_new(&partial_path).await?;
+        partial_file.write_all(contents).await?;
+        partial_file.flush().await?;
+        partial_file.sync_all().await?;
+        fs::rename(partial_path, path).await
+    }
+}
