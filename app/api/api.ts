@@ -1,5 +1,10 @@
 import { taggedApi } from './cacheTags';
-import type { ListOrdersApiArg, NoticePage, OrderPage } from './generated';
+import type {
+  ListOrdersApiArg,
+  ListStockChangesApiResponse,
+  NoticePage,
+  OrderPage,
+} from './generated';
 import { getNextStatus } from './orderRules';
 import { type Cursor, cursorPagingOptions } from './paging';
 
@@ -23,6 +28,14 @@ export const api = taggedApi.injectEndpoints({
         params: { ...filter, cursor, limit: getOrderPageSize(filter) },
       }),
       providesTags: ['Order'],
+    }),
+    listStockChangePages: build.infiniteQuery<ListStockChangesApiResponse, string, Cursor>({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ queryArg: productId, pageParam: cursor }) => ({
+        url: `/products/${productId}/stock-changes`,
+        params: { cursor, limit: PAGE_SIZE },
+      }),
+      providesTags: ['Product'],
     }),
     listNoticePages: build.infiniteQuery<NoticePage, void, Cursor>({
       infiniteQueryOptions: cursorPagingOptions,

@@ -19,6 +19,9 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     // The first product locks the shop's currency.
     createProduct: { invalidatesTags: invalidateWhenReachable('Product', 'Shop') },
     updateProduct: { invalidatesTags: invalidateWhenReachable('Product') },
+    createStockChange: { invalidatesTags: invalidateWhenReachable('Product') },
+    reorderProductImages: { invalidatesTags: invalidateWhenReachable('Product', 'Order') },
+    deleteProductImage: { invalidatesTags: invalidateWhenReachable('Product', 'Order') },
     deleteProduct: { invalidatesTags: invalidateWhenReachable('Product', 'Shop') },
 
     getOrder: { providesTags: ['Order'] },

@@ -20,6 +20,19 @@ export function getStockLevel(product: Product): StockLevel {
   return product.stockPacks <= product.lowStockThreshold ? 'low' : 'inStock';
 }
 
+/** In minor units. Undefined for packs that are counted and not weighed. */
+export function getPricePerKilogram({
+  priceMinor,
+  packSize,
+  unit,
+}: Pick<Product, 'priceMinor' | 'packSize' | 'unit'>): number | undefined {
+  if (unit === 'piece') {
+    return undefined;
+  }
+  const unitsPerKilogram = unit === 'g' ? 1000 : 1;
+  return Math.round((priceMinor * unitsPerKilogram) / packSize);
+}
+
 export function matchesProductFilter(product: Product, filter: ProductFilter): boolean {
   if (product.archived) {
     return filter === 'hidden';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { OrderDetailScreen } from '@/screens/OrderDetail';
 import { ProductEditorScreen } from '@/screens/ProductEditor';
+import { StockHistoryScreen } from '@/screens/StockHistory';
 import { SyncManager } from '@/sync';
 
 import { Stack } from './Stack';
@@ -25,6 +26,7 @@ export function ShopNavigator(): ReactElement {
           component={ProductEditorScreen}
           getId={({ params }) => params.productId}
         />
+        <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
       </Stack.Navigator>
       <ToastHost />
       <SyncManager />

@@ -17,7 +17,8 @@ export type StackParamList = {
   Register: undefined;
   Tabs: NavigatorScreenParams<TabParamList>;
   OrderDetail: { orderId: string };
-  ProductEditor: { productId?: string };
+  ProductEditor: { productId?: string; templateProductId?: string };
+  StockHistory: { productId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -11,4 +11,5 @@ export * from './sessionSlice';
 export * from './sessionThunks';
 export * from './ShopProvider';
 export * from './toastSlice';
+export * from './useCatalogue';
 export * from './useNow';

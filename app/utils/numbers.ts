@@ -5,6 +5,8 @@ import { type DecimalResult, getDecimalSeparator, parseDecimal } from './decimal
 export interface NumberFormatter {
   formatNumber: (value: number) => string;
   formatNumberInput: (value: number) => string;
+  /** "34 packs" */
+  formatPackCount: (count: number) => string;
   /** "500 g" or "12 pieces" */
   formatPackSize: (pack: { packSize: number; unit: 'g' | 'kg' | 'piece' }) => string;
   parseNumber: (text: string, fractionDigits: number) => DecimalResult;
@@ -17,6 +19,7 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
   return {
     formatNumber: (value) => numberFormat.format(value),
     formatNumberInput: (value) => String(value).replace('.', decimalSeparator),
+    formatPackCount: (count) => t('stock.packCount', { count, packs: numberFormat.format(count) }),
     formatPackSize: ({ packSize, unit }) =>
       t(`packSize.${unit}`, { count: packSize, size: numberFormat.format(packSize) }),
     parseNumber: (text, fractionDigits) => parseDecimal(text, { decimalSeparator, fractionDigits }),

@@ -40,7 +40,12 @@ export const OrderRow = memo(function OrderRow({
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
       <ListItem
-        leading={<ProductImage size={IMAGE_SIZE} />}
+        leading={
+          <ProductImage
+            url={order.items.find((item) => item.thumbnailUrl)?.thumbnailUrl}
+            size={IMAGE_SIZE}
+          />
+        }
         title={order.customerName}
         caption={joinCaption(
           `#${order.orderNo}`,

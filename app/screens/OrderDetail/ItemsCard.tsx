@@ -14,7 +14,7 @@ export function ItemsCard({ order }: { order: Order }): ReactElement {
         // One product can be on several lines, and an order's lines never change.
         <Fragment key={index}>
           <ListItem
-            leading={<ProductImage size={40} />}
+            leading={<ProductImage url={item.thumbnailUrl} size={40} />}
             title={item.nameSnapshot}
             caption={joinCaption(
               formatPackSize(item),

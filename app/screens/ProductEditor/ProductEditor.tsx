@@ -1,54 +1,78 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Product } from '@/api';
 import {
   BackHeader,
   Button,
-  useSubmitHandler,
   FormError,
   ScrollScreen,
   useDiscardGuard,
+  useSubmitHandler,
 } from '@/components';
-import { useFormatter, useToast } from '@/store';
+import { useToast } from '@/store';
 
+import { ArchivedBanner } from './ArchivedBanner';
+import { DeleteProductButton } from './DeleteProductButton';
+import { PhotoStrip, useProductPhotos } from './photos';
 import { ProductFields } from './ProductFields';
-import { createProductSchema, type ProductFormInput } from './productSchema';
+import { ProductMenu } from './ProductMenu';
+import { useProductForm } from './useProductForm';
 import { useSaveProduct } from './useSaveProduct';
 
 interface ProductEditorProps {
   /** Absent for a new product. */
   product?: Product;
-  defaultValues: ProductFormInput;
+  templateProduct?: Product;
 }
 
-export function ProductEditor({ product, defaultValues }: ProductEditorProps): ReactElement {
+export function ProductEditor({ product, templateProduct }: ProductEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const formatter = useFormatter();
 
-  const schema = useMemo(() => createProductSchema(formatter), [formatter]);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useProductForm(product, templateProduct);
   const { isDirty, isSubmitting } = form.formState;
-  const saveProduct = useSaveProduct(form, product);
-  const { discardSheet, allowRemoval } = useDiscardGuard(isDirty);
+  const photos = useProductPhotos(product);
+  const { saveProduct, archivedDuplicateId } = useSaveProduct(form, product);
+  const { discardSheet, allowRemoval } = useDiscardGuard(isDirty || photos.hasChanges);
 
-  const submitForm = useSubmitHandler(form, async (values) => {
-    await saveProduct(values);
-    showToast(t('editor.saved', { name: values.name }));
+  function closeEditor(): void {
     allowRemoval();
     navigation.goBack();
+  }
+
+  const submitForm = useSubmitHandler(form, async (values) => {
+    await photos.savePhotos(await saveProduct(values));
+    showToast(t('editor.saved', { name: values.name }));
+    closeEditor();
   });
 
   return (
     <>
       <ScrollScreen
         gap="md"
-        header={<BackHeader title={t(product ? 'editor.editTitle' : 'editor.newTitle')} />}
+        header={
+          <BackHeader
+            title={t(product ? 'editor.editTitle' : 'editor.newTitle')}
+            action={product && <DeleteProductButton product={product} onDeleted={closeEditor} />}
+          />
+        }
+        toolbar={
+          <>
+            {product?.archived && (
+              <ArchivedBanner productId={product.id} message={t('editor.archivedNotice')} />
+            )}
+            {archivedDuplicateId ? (
+              <ArchivedBanner
+                productId={archivedDuplicateId}
+                message={t('editor.archivedDuplicate')}
+                onRestored={closeEditor}
+              />
+            ) : null}
+          </>
+        }
         footer={
           <>
             <FormError form={form} />
@@ -56,7 +80,9 @@ export function ProductEditor({ product, defaultValues }: ProductEditorProps): R
           </>
         }
       >
-        <ProductFields form={form} />
+        <PhotoStrip photos={photos} onRetry={submitForm} />
+        <ProductFields form={form} product={product} />
+        {product && <ProductMenu product={product} />}
       </ScrollScreen>
       {discardSheet}
     </>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PACK_UNITS, PRODUCT_CATEGORIES } from '@/api';
+import { PACK_UNITS, type Product, PRODUCT_CATEGORIES } from '@/api';
 import {
+  Banner,
   Card,
   ChipGroup,
   Column,
@@ -13,13 +14,18 @@ import {
   SegmentedControl,
   SwitchRow,
 } from '@/components';
-import { useFormatter } from '@/store';
 
+import { PriceField } from './PriceField';
 import type { ProductForm } from './productSchema';
 
-export function ProductFields({ form }: { form: ProductForm }): ReactElement {
+interface ProductFieldsProps {
+  form: ProductForm;
+  product: Product | undefined;
+}
+
+export function ProductFields({ form, product }: ProductFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { currencySymbol } = useFormatter();
+  const stockDaysLeft = product?.stockPacks ? product.stockDaysLeft : null;
   const { control } = form;
   const category = useController({ control, name: 'category' }).field;
   const unit = useController({ control, name: 'unit' }).field;
@@ -65,14 +71,7 @@ export function ProductFields({ form }: { form: ProductForm }): ReactElement {
           </Field>
         </Column>
       </Row>
-      <FormField
-        form={form}
-        name="priceMinor"
-        nextName="stockPacks"
-        label={t('editor.price')}
-        prefix={currencySymbol}
-        inputMode="decimal"
-      />
+      <PriceField form={form} />
       <Row gap="sm" align="flex-start">
         <Column fill>
           <FormField
@@ -92,14 +91,23 @@ export function ProductFields({ form }: { form: ProductForm }): ReactElement {
           />
         </Column>
       </Row>
-      <Card>
-        <SwitchRow
-          label={t('editor.visible')}
-          caption={t(visible.value ? 'editor.visibleHint' : 'editor.hiddenHint')}
-          value={visible.value}
-          onChange={visible.onChange}
+      {stockDaysLeft !== null && (
+        <Banner
+          tone="warning"
+          icon="timer-sand"
+          message={t('stock.forecast', { count: stockDaysLeft })}
         />
-      </Card>
+      )}
+      {!product?.archived && (
+        <Card>
+          <SwitchRow
+            label={t('editor.visible')}
+            caption={t(visible.value ? 'editor.visibleHint' : 'editor.hiddenHint')}
+            value={visible.value}
+            onChange={visible.onChange}
+          />
+        </Card>
+      )}
     </>
   );
 }

@@ -1,31 +1,25 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '@/api';
 import { BackHeader, NotFoundState, QueryFallback, ScrollScreen } from '@/components';
 import type { StackScreenProps } from '@/navigation/types';
-import { useFormatter, useShop } from '@/store';
+import { useCatalogue } from '@/store';
 
 import { ProductEditor } from './ProductEditor';
-import { convertToInput, createEmptyInput } from './productSchema';
 
 export function ProductEditorScreen({ route }: StackScreenProps<'ProductEditor'>): ReactElement {
   const { t } = useTranslation();
-  const shop = useShop();
-  const formatter = useFormatter();
-  const { productId } = route.params;
-  const query = api.useListProductsQuery(undefined, { refetchOnMountOrArgChange: false });
-  const product = query.data?.items.find(({ id }) => id === productId);
+  const { productId, templateProductId } = route.params;
+  const { products, findProduct, query } = useCatalogue();
+  const product = findProduct(productId);
+  const [templateProduct] = useState(() => findProduct(templateProductId));
 
-  if (!productId) {
-    return <ProductEditor defaultValues={createEmptyInput(shop.defaultLowStock)} />;
+  if (productId && !product) {
+    return (
+      <ScrollScreen header={<BackHeader title={t('editor.editTitle')} />}>
+        {products && !query.isFetching ? <NotFoundState /> : <QueryFallback query={query} />}
+      </ScrollScreen>
+    );
   }
-  if (product) {
-    return <ProductEditor product={product} defaultValues={convertToInput(product, formatter)} />;
-  }
-  return (
-    <ScrollScreen header={<BackHeader title={t('editor.editTitle')} />}>
-      {query.isSuccess && !query.isFetching ? <NotFoundState /> : <QueryFallback query={query} />}
-    </ScrollScreen>
-  );
+  return <ProductEditor product={product} templateProduct={templateProduct} />;
 }

@@ -56,31 +56,3 @@ export function createProductSchema(
     visible: z.boolean(),
   });
 }
-
-export function createEmptyInput(defaultLowStock: number): ProductFormInput {
-  return {
-    name: '',
-    description: '',
-    category: 'nuts',
-    packSize: '',
-    unit: 'g',
-    priceMinor: '',
-    stockPacks: '',
-    lowStockThreshold: String(defaultLowStock),
-    visible: true,
-  };
-}
-
-export function convertToInput(product: Product, formatter: Formatter): ProductFormInput {
-  return {
-    name: product.name,
-    description: product.description,
-    category: product.category,
-    packSize: formatter.formatNumberInput(product.packSize),
-    unit: product.unit,
-    priceMinor: formatter.formatMoneyInput(product.priceMinor),
-    stockPacks: String(product.stockPacks),
-    lowStockThreshold: String(product.lowStockThreshold),
-    visible: product.visible,
-  };
-}

@@ -6,12 +6,15 @@ import { api, getErrorResponse, type Product } from '@/api';
 import { getProductChanges } from './productChanges';
 import type { ProductForm, ProductValues } from './productSchema';
 
-/** Returns a function that creates or updates the product. Repeated calls create it only once. */
-export function useSaveProduct(
-  form: ProductForm,
-  product: Product | undefined,
-): (values: ProductValues) => Promise<Product> {
-  const [createProduct] = api.useCreateProductMutation();
+interface ProductSaver {
+  /** Creates or updates the product. Repeated calls create it only once. */
+  saveProduct: (values: ProductValues) => Promise<Product>;
+  /** The archived product whose name a new product tried to take. */
+  archivedDuplicateId: string | null | undefined;
+}
+
+export function useSaveProduct(form: ProductForm, product: Product | undefined): ProductSaver {
+  const [createProduct, creation] = api.useCreateProductMutation();
   const [updateProduct] = api.useUpdateProductMutation();
   const [fetchProduct] = api.useLazyGetProductQuery();
   const [idempotencyKey] = useState(() => nanoid());
@@ -27,6 +30,15 @@ export function useSaveProduct(
       form.resetField('stockPacks', { defaultValue: String(stockPacks) });
     }
   }, [form, isStockEdited, stockPacks]);
+
+  // Archiving and restoring change the visibility while the editor is open.
+  const visible = product?.visible;
+  useEffect(() => {
+    if (baselineRef.current && visible !== undefined) {
+      baselineRef.current = { ...baselineRef.current, visible };
+      form.resetField('visible', { defaultValue: visible });
+    }
+  }, [form, visible]);
 
   async function saveChanges(values: ProductValues, baseline: Product): Promise<Product> {
     const { id } = baseline;
@@ -46,7 +58,7 @@ export function useSaveProduct(
     }
   }
 
-  return async (values) => {
+  async function saveProduct(values: ProductValues): Promise<Product> {
     // After a lost response, the repeat returns the first attempt's product. Edits made since
     // then differ from it, and follow as an update.
     baselineRef.current ??= await createProduct({
@@ -55,5 +67,11 @@ export function useSaveProduct(
     const savedProduct = await saveChanges(values, baselineRef.current);
     baselineRef.current = { ...savedProduct, ...values };
     return savedProduct;
+  }
+
+  const creationError = getErrorResponse(creation.error)?.body;
+  return {
+    saveProduct,
+    archivedDuplicateId: creationError?.code === 'archivedName' ? creationError.productId : null,
   };
 }

@@ -15,16 +15,19 @@ export const ProductRow = memo(function ProductRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatPackSize } = useFormatter();
+  const stockDaysLeft = product.stockPacks > 0 ? product.stockDaysLeft : null;
   const isHidden = !product.visible && !product.archived;
 
   return (
     <Card onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}>
       <ListItem
-        leading={<ProductImage size={56} />}
+        leading={<ProductImage url={product.thumbnailUrl} size={56} />}
         title={product.name}
         caption={joinCaption(
           formatPackSize(product),
-          t(`productCategory.${product.category}`),
+          stockDaysLeft === null
+            ? t(`productCategory.${product.category}`)
+            : t('stock.daysLeft', { count: stockDaysLeft }),
           isHidden && t('products.filters.hidden'),
         )}
         titleAccessory={<Text variant="bodyBold">{formatMoney(product.priceMinor)}</Text>}

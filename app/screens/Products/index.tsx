@@ -1,9 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, matchesProductFilter, PRODUCT_FILTERS, type ProductFilter } from '@/api';
+import { matchesProductFilter, PRODUCT_FILTERS, type ProductFilter } from '@/api';
 import { Button, ChipGroup, DataList, LargeHeader, Screen, SearchField } from '@/components';
 import type { TabScreenProps } from '@/navigation/types';
+import { useCatalogue } from '@/store';
 import { createSearch } from '@/utils/search';
 import { joinCaption } from '@/utils/text';
 
@@ -14,8 +15,7 @@ export function ProductsScreen({ navigation, route }: TabScreenProps<'Products'>
   const { t } = useTranslation();
   const { filter } = route.params;
   const [searchText, setSearchText] = useState('');
-  const query = api.useListProductsQuery();
-  const products = query.data?.items;
+  const { products, query } = useCatalogue();
 
   const searchProducts = useMemo(
     () => products && createSearch(products, (product) => product.name),
