@@ -1,6 +1,9 @@
+import { openAsBlob } from 'node:fs';
+
 import type {
   AuthSession,
   CreateProductRequest,
+  CreateStockChangeRequest,
   Credentials,
   NoticePage,
   Order,
@@ -44,6 +47,16 @@ export class ApiClient {
     return this.sendRequest('PATCH', `/products/${productId}`, request);
   }
 
+  async uploadProductImage(productId: string, filePath: string): Promise<Product> {
+    const body = new FormData();
+    body.append('image', await openAsBlob(filePath));
+    return this.fetchJson(`/products/${productId}/images`, { method: 'POST', body });
+  }
+
+  createStockChange(productId: string, request: CreateStockChangeRequest): Promise<Product> {
+    return this.sendRequest('POST', `/products/${productId}/stock-changes`, request);
+  }
+
   getOrder(orderId: string): Promise<Order> {
     return this.sendRequest('GET', `/orders/${orderId}`);
   }
@@ -56,17 +69,21 @@ export class ApiClient {
     return this.sendRequest('GET', '/notices');
   }
 
-  private async sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
-    const response = await fetch(this.serverUrl + path, {
-      method,
-      headers: {
-        'Content-Type': 'application/json',
-        ...(this.token && { Authorization: `Bearer ${this.token}` }),
-      },
-      body: JSON.stringify(body),
-    });
+  private sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
+    const headers = { 'Content-Type': 'application/json' };
+    return this.fetchJson(path, { method, headers, body: JSON.stringify(body) });
+  }
+
+  private async fetchJson<Result>(path: string, init: RequestInit): Promise<Result> {
+    const headers = new Headers(init.headers);
+    if (this.token) {
+      headers.set('Authorization', `Bearer ${this.token}`);
+    }
+    const response = await fetch(this.serverUrl + path, { ...init, headers });
     if (!response.ok) {
-      throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+      throw new Error(
+        `${init.method} ${path} returned ${response.status}: ${await response.text()}`,
+      );
     }
     return (await response.json()) as Result;
   }

@@ -3,6 +3,7 @@ import type { CreateProductRequest } from '@/api/generated';
 export interface CatalogueEntry {
   /** `stockPacks` is the stock that remains after the seeded orders. */
   product: CreateProductRequest;
+  imageFileNames: string[];
   /** Relative frequency in the order history. */
   salesWeight: number;
 }
@@ -19,6 +20,7 @@ export const CATALOGUE = {
       stockPacks: 10,
       lowStockThreshold: 3,
     },
+    imageFileNames: ['almonds.jpg', 'almonds-closeup.jpg'],
     salesWeight: 10,
   },
   cashews: {
@@ -32,6 +34,7 @@ export const CATALOGUE = {
       stockPacks: 22,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['cashews.jpg', 'cashews-closeup.jpg'],
     salesWeight: 8,
   },
   pistachios: {
@@ -45,6 +48,7 @@ export const CATALOGUE = {
       stockPacks: 31,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['pistachios.jpg', 'pistachios-closeup.jpg'],
     salesWeight: 5,
   },
   walnuts: {
@@ -58,6 +62,7 @@ export const CATALOGUE = {
       stockPacks: 4,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['walnuts.jpg'],
     salesWeight: 4,
   },
   hazelnuts: {
@@ -71,6 +76,7 @@ export const CATALOGUE = {
       stockPacks: 14,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['hazelnuts.jpg'],
     salesWeight: 2,
   },
   figs: {
@@ -84,6 +90,7 @@ export const CATALOGUE = {
       stockPacks: 3,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['figs.jpg'],
     salesWeight: 4,
   },
   apricots: {
@@ -97,6 +104,7 @@ export const CATALOGUE = {
       stockPacks: 24,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['apricots.jpg'],
     salesWeight: 3,
   },
   dates: {
@@ -110,6 +118,7 @@ export const CATALOGUE = {
       stockPacks: 18,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['dates.jpg'],
     salesWeight: 6,
   },
   goldenRaisins: {
@@ -123,6 +132,7 @@ export const CATALOGUE = {
       stockPacks: 40,
       lowStockThreshold: 8,
     },
+    imageFileNames: ['golden-raisins.jpg'],
     salesWeight: 3,
   },
   blackRaisins: {
@@ -136,6 +146,7 @@ export const CATALOGUE = {
       stockPacks: 27,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['black-raisins.jpg'],
     salesWeight: 2,
   },
   cranberries: {
@@ -149,6 +160,7 @@ export const CATALOGUE = {
       stockPacks: 16,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['cranberries.jpg'],
     salesWeight: 2,
   },
   pumpkinSeeds: {
@@ -162,6 +174,7 @@ export const CATALOGUE = {
       stockPacks: 0,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['pumpkin-seeds.jpg'],
     salesWeight: 2,
   },
   sunflowerSeeds: {
@@ -175,6 +188,7 @@ export const CATALOGUE = {
       stockPacks: 35,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['sunflower-seeds.jpg'],
     salesWeight: 1,
   },
   mixedNuts: {
@@ -188,6 +202,7 @@ export const CATALOGUE = {
       stockPacks: 12,
       lowStockThreshold: 4,
     },
+    imageFileNames: ['mixed-nuts.jpg'],
     salesWeight: 3,
   },
   trailMix: {
@@ -201,6 +216,7 @@ export const CATALOGUE = {
       stockPacks: 20,
       lowStockThreshold: 5,
     },
+    imageFileNames: ['trail-mix.jpg'],
     salesWeight: 3,
   },
 } satisfies Record<string, CatalogueEntry>;

@@ -1,6 +1,6 @@
 import type { Client } from 'pg';
 
-import type { Product, UpdateOrderStatusRequest } from '@/api/generated';
+import type { CreateStockChangeRequest, Product, UpdateOrderStatusRequest } from '@/api/generated';
 
 import type { ApiClient } from '../backend/apiClient';
 import type { Customer } from '../storefront/contract';
@@ -18,6 +18,13 @@ export interface PlannedOrder {
   note?: string;
   createdAt: Date;
   transitions: PlannedTransition[];
+}
+
+/** A supplier delivery, and the orders up to the next one. */
+export interface PlannedBatch {
+  startsAt: Date;
+  stockChanges: (CreateStockChangeRequest & { productKey: ProductKey })[];
+  orders: PlannedOrder[];
 }
 
 export interface SeedContext {

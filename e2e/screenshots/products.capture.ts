@@ -1,4 +1,11 @@
-import { fillFields, getButton, goBack, openProduct, openTab } from '../support/actions';
+import {
+  fillFields,
+  getButton,
+  goBack,
+  openNewProduct,
+  openProduct,
+  openTab,
+} from '../support/actions';
 import { captureDemoScreen } from './captureScreen';
 
 captureDemoScreen('products-no-results', async (page) => {
@@ -9,8 +16,7 @@ captureDemoScreen('products-no-results', async (page) => {
 captureDemoScreen('editor', (page) => openProduct(page, 'Roasted Almonds'));
 
 captureDemoScreen('editor-errors', async (page) => {
-  await openTab(page, 'Products');
-  await getButton(page, 'Add').click();
+  await openNewProduct(page);
   await fillFields(page, { 'Price per pack': '0' });
   await getButton(page, 'Save product').click();
 });
@@ -19,4 +25,31 @@ captureDemoScreen('editor-discard-sheet', async (page) => {
   await openProduct(page, 'Roasted Almonds');
   await fillFields(page, { 'Price per pack': '1250' });
   await goBack(page);
+});
+
+captureDemoScreen('editor-bottom', async (page) => {
+  await openProduct(page, 'Dried Figs');
+  await getButton(page, 'Add another pack size').scrollIntoViewIfNeeded();
+});
+
+captureDemoScreen('editor-pack-size', async (page) => {
+  await openProduct(page, 'Roasted Almonds');
+  await getButton(page, 'Add another pack size').click();
+  await fillFields(page, { 'Pack size': '250', 'Price per pack': '620' });
+});
+
+captureDemoScreen('editor-delete-sheet', async (page) => {
+  await openProduct(page, 'Roasted Almonds');
+  await getButton(page, 'Delete product').click();
+});
+
+captureDemoScreen('stock-adjust-sheet', async (page) => {
+  await openProduct(page, 'Roasted Almonds');
+  await getButton(page, 'Adjust stock').click();
+  await fillFields(page, { 'packs received': '24', 'Note (optional)': 'January delivery' });
+});
+
+captureDemoScreen('stock-history', async (page) => {
+  await openProduct(page, 'Pumpkin Seeds');
+  await getButton(page, 'Stock history').click();
 });

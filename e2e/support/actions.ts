@@ -75,6 +75,17 @@ export async function openProduct(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).click();
 }
 
+export async function openNewProduct(page: Page): Promise<void> {
+  await openTab(page, 'Products');
+  await getButton(page, 'Add').click();
+}
+
+export async function deleteProduct(page: Page, name: string): Promise<void> {
+  await openProduct(page, name);
+  await getButton(page, 'Delete product').click();
+  await getButton(page, 'Delete').click();
+}
+
 export async function goBack(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
 }
