@@ -40,6 +40,36 @@ export interface LinkService {
   openSettings: () => Promise<void>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+/** A local image file. Its size is in pixels, after applying the EXIF orientation. */
+export interface LocalPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export type PickPhotoResult =
+  { status: 'picked'; photo: LocalPhoto } | { status: 'cancelled' | 'denied' | 'unavailable' };
+
+/** A square within a photo, in whole pixels from its top left corner. */
+export interface CropRegion {
+  x: number;
+  y: number;
+  size: number;
+}
+
+/** A file in the form that the runtime's `FormData` accepts. */
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+export interface PhotoService {
+  /** Requests the permission if needed, then opens the camera or the library. */
+  pickPhoto: (source: PhotoSource) => Promise<PickPhotoResult>;
+  /** Returns the URI of a new JPEG file that is `outputSize` pixels square. */
+  cropPhoto: (uri: string, region: CropRegion, outputSize: number) => Promise<string>;
+  createUploadPart: (uri: string) => Promise<UploadPart>;
+}
+
 export interface PinMapProps {
   coordinates: Coordinates;
   onChange: (coordinates: Coordinates) => void;
@@ -56,6 +86,7 @@ export interface Services {
   locale: DeviceLocale;
   location: LocationService;
   links: LinkService;
+  photos: PhotoService;
   hideSplashScreen: () => Promise<void>;
   /** A map with a movable pin that fills its parent; null when the build has no map provider. */
   PinMap: ComponentType<PinMapProps> | null;

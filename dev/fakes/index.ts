@@ -1,4 +1,5 @@
 export { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 export { SETTINGS_URL } from './links';
+export { createFakePhotos } from './photos';
 export { createFakeServices, FAKE_COORDINATES, type FakeServices } from './services';
 export { createMemoryStorage } from './storage';

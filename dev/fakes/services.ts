@@ -3,6 +3,7 @@ import type { Coordinates, Services } from '@/services';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 import { FakePinMap } from './FakePinMap';
 import { createFakeLinks, type FakeLinks } from './links';
+import { createFakePhotos } from './photos';
 import { createMemoryStorage } from './storage';
 
 export const FAKE_COORDINATES: Coordinates = { lat: 28.6577, lng: 77.2206 };
@@ -25,6 +26,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
       getCurrentPosition: async () => ({ status: 'granted', coordinates: FAKE_COORDINATES }),
     },
     links: createFakeLinks(),
+    photos: createFakePhotos(),
     hideSplashScreen: () => Promise.resolve(),
     PinMap: FakePinMap,
     ...overrides,

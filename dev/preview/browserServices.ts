@@ -1,6 +1,7 @@
 import type { Connectivity, KeyValueStorage, LinkService, Services } from '@/services';
 
 import { createFakeConnectivity, createFakeServices } from '../fakes';
+import { browserPhotos } from './browserPhotos';
 
 function createBrowserStorage(namespace: string): KeyValueStorage {
   return {
@@ -35,5 +36,6 @@ export function createBrowserServices(): Services {
     keyValueStorage: createBrowserStorage('storage'),
     connectivity: createBrowserConnectivity(),
     links: browserLinks,
+    photos: browserPhotos,
   };
 }

@@ -7,6 +7,7 @@ import { hasMapProvider, serverUrl } from './buildConfig';
 import { connectivity } from './connectivity';
 import { getDeviceLocale } from './locale';
 import { location } from './location';
+import { photos } from './photos';
 import { PinMap } from './PinMap';
 import { secureStorage } from './secureStorage';
 
@@ -21,6 +22,7 @@ export const nativeServices: Services = {
     openUrl: (url) => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
   },
+  photos,
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
   PinMap: hasMapProvider ? PinMap : null,
 };
