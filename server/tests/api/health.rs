@@ -1,5 +1,3 @@
-use sqlx::{Postgres, migrate::MigrateDatabase};
-
 use crate::support::TestApp;
 
 #[tokio::test]
@@ -13,9 +11,8 @@ async fn health_check_passes_while_the_database_answers() {
 async fn health_check_reports_an_unavailable_database() {
     let app = TestApp::spawn().await;
 
-    Postgres::force_drop_database(&app.database.url)
-        .await
-        .unwrap();
+    app.database.set_connections_allowed(false).await;
+    app.database.terminate_connections().await;
 
     let response = app.api.get("/health").await;
     response.assert_error(503, "serviceUnavailable");
