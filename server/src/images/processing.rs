@@ -8,6 +8,7 @@ use image::{
     RgbaImage, codecs::jpeg::JpegEncoder, imageops,
 };
 use tokio::sync::Semaphore;
+use zune_jpeg::{JpegDecoder, zune_core::options::DecoderOptions};
 
 use super::model::EncodedImage;
 use crate::{
@@ -23,6 +24,7 @@ const MAX_THUMBNAIL_SIDE: u32 = 300;
 const JPEG_QUALITY: u8 = 85;
 /// Bytes 4 to 12 of a HEIC file.
 const HEIC_SIGNATURES: [&[u8]; 3] = [b"ftypheic", b"ftypheix", b"ftypmif1"];
+const CORRUPT_IMAGE_MESSAGE: &str = "This photo is damaged and cannot be read. Choose another";
 
 /// One image at a time, because decoding can take `MAX_DECODED_BYTES`.
 static PROCESSING_PERMITS: Semaphore = Semaphore::const_new(1);
@@ -34,6 +36,9 @@ pub async fn process_image(mut file: File) -> ApiResult<EncodedImage> {
         file.read_to_end(&mut contents)?;
         let format = detect_format(&contents)?;
         let image = decode_image(&contents, format).map_err(describe_decoding_error)?;
+        if format == ImageFormat::Jpeg && !is_intact_jpeg(&contents) {
+            return Err(ApiError::from_field("image", CORRUPT_IMAGE_MESSAGE));
+        }
         Ok(EncodedImage {
             full_size_jpeg: encode_jpeg(&image)?,
             thumbnail_jpeg: encode_jpeg(&shrink_image(image, MAX_THUMBNAIL_SIDE))?,
@@ -74,10 +79,17 @@ fn decode_image(contents: &[u8], format: ImageFormat) -> ImageResult<DynamicImag
     Ok(remove_transparency(image))
 }
 
+/// `image` decodes JPEG leniently and fills the missing part of a truncated file with grey.
+fn is_intact_jpeg(contents: &[u8]) -> bool {
+    let options = DecoderOptions::default().set_strict_mode(true);
+    let mut decoder = JpegDecoder::new_with_options(Cursor::new(contents), options);
+    decoder.decode().is_ok()
+}
+
 fn describe_decoding_error(error: ImageError) -> ApiError {
     let message = match error {
         ImageError::Limits(_) => "This photo is too large. Choose one of up to 8,000 pixels a side",
-        _ => "This photo is damaged and cannot be read. Choose another",
+        _ => CORRUPT_IMAGE_MESSAGE,
     };
     ApiError::from_field("image", message)
 }

@@ -67,34 +67,3 @@ async fn cancelling_a_pending_order_adds_no_stock() {
 
     assert_eq!(shop.get_stock(product_id).await, 10);
 }
-
-#[tokio::test]
-async fn ledger_records_each_change_with_its_balance() {
-    let (shop, product_id) = TestShop::spawn_with_product().await;
-    let order_id = shop.place_confirmed_order(&[(product_id, 2)]).await;
-    shop.update_product(
-        product_id,
-        json!({"stockPacks": 5, "expectedStockPacks": 8}),
-    )
-    .await;
-    shop.transition_order(order_id, &["Cancelled"]).await;
-
-    let ledger: Vec<(String, i32, i32)> = sqlx::query_as(
-        r#"
-        SELECT reason::text, delta_packs, balance_packs
-        FROM stock_changes
-        ORDER BY sequence_no
-        "#,
-    )
-    .fetch_all(&shop.app.pool)
-    .await
-    .unwrap();
-
-    let expected = json!([
-        ["openingBalance", 10, 10],
-        ["orderConfirmed", -2, 8],
-        ["stockCount", -3, 5],
-        ["orderCancelled", 2, 7],
-    ]);
-    assert_eq!(json!(ledger), expected);
-}

@@ -3,6 +3,7 @@ use std::{future::pending, net::SocketAddr};
 use anjeer_server::{Config, Server};
 use clap::Parser;
 use sqlx::{PgPool, postgres::PgPoolOptions};
+use tempfile::TempDir;
 
 use super::{
     client::{ApiClient, TestResponse},
@@ -18,16 +19,19 @@ pub struct TestApp {
     pub api: ApiClient,
     pub pool: PgPool,
     pub database: TestDatabase,
+    pub image_directory: TempDir,
 }
 
 impl TestApp {
     pub async fn spawn() -> Self {
         let database = TestDatabase::create().await;
+        let image_directory = TempDir::new().unwrap();
         let config = Config::parse_from([
             "anjeer-server",
             "--bind-address=127.0.0.1:0",
             "--database-pool-size=4",
             &format!("--database-url={}", database.url),
+            &format!("--image-directory={}", image_directory.path().display()),
         ]);
         let server = Server::bind(&config).await.unwrap();
         let address = server.local_addr().unwrap();
@@ -42,6 +46,7 @@ impl TestApp {
             api: ApiClient::new(address, None),
             pool,
             database,
+            image_directory,
         }
     }
 

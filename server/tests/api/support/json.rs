@@ -11,6 +11,11 @@ pub fn collect_field(records: &Value, field: &str) -> Value {
     records.iter().map(|record| record[field].clone()).collect()
 }
 
+pub fn sum_field(records: &Value, field: &str) -> i64 {
+    let records = records.as_array().unwrap().iter();
+    records.map(|record| record[field].as_i64().unwrap()).sum()
+}
+
 pub fn merge_json(mut object: Value, overrides: Value) -> Value {
     for (field, value) in overrides.as_object().unwrap() {
         object[field] = value.clone();

@@ -78,6 +78,16 @@ impl TestShop {
         self.api.delete(&path).await.expect_success()
     }
 
+    pub async fn post_stock_change(&self, product_id: Uuid, request: Value) -> TestResponse {
+        let path = format!("/products/{product_id}/stock-changes");
+        self.api.post(&path, request).await
+    }
+
+    pub async fn list_stock_changes(&self, product_id: Uuid) -> Value {
+        let path = format!("/products/{product_id}/stock-changes");
+        self.api.get_json(&path).await["items"].take()
+    }
+
     pub async fn get_order(&self, order_id: Uuid) -> Value {
         self.api.get_json(&format!("/orders/{order_id}")).await
     }
