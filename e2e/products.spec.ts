@@ -1,8 +1,12 @@
 import {
+  deleteProduct,
   fillFields,
   getButton,
   getHeading,
   getText,
+  goBack,
+  openNewestOrder,
+  openNewProduct,
   openProduct,
   openTab,
   signIn,
@@ -54,4 +58,42 @@ test('saving the editor keeps a sale that was confirmed meanwhile', async ({ pag
     description: 'New harvest',
     stockPacks: 8,
   });
+});
+
+test('a name that differs only in case is rejected as a duplicate', async ({ page, shop }) => {
+  await shop.createProduct();
+  await signIn(page, shop.credentials);
+  await openNewProduct(page);
+
+  await fillFields(page, { ...ALMOND_FIELDS, Name: 'ROASTED almonds' });
+  await getButton(page, 'Save product').click();
+
+  await expect(page.getByRole('alert')).toContainText('already');
+});
+
+test('reusing an archived product’s name offers to restore it', async ({ page, shop }) => {
+  const almonds = await shop.createProduct();
+  await shop.placeOrder(almonds, 2);
+  await signIn(page, shop.credentials);
+  await deleteProduct(page, almonds.name);
+  await goBack(page);
+  await openNewProduct(page);
+  await fillFields(page, ALMOND_FIELDS);
+  await getButton(page, 'Save product').click();
+
+  await getButton(page, 'Restore').click();
+
+  await expect(getButton(page, /Roasted Almonds/)).toContainText('10 in stock');
+});
+
+test('a delivered order keeps the name of a deleted product', async ({ page, shop }) => {
+  const almonds = await shop.createProduct();
+  await shop.placeOrder(almonds, 2, ['Confirmed', 'Dispatched', 'Delivered']);
+  await signIn(page, shop.credentials);
+
+  await deleteProduct(page, almonds.name);
+
+  await expect(getText(page, 'Add your first product')).toBeVisible();
+  await openNewestOrder(page, 'Delivered');
+  await expect(getText(page, 'Roasted Almonds')).toBeVisible();
 });

@@ -7,10 +7,12 @@ import { Faults } from './faults';
 import { attachLiveServer, type LiveServer } from './live';
 import { createAuthRouter } from './routes/auth';
 import { createDashboardRouter } from './routes/dashboard';
+import { createImagesRouter } from './routes/images';
 import { createNoticesRouter } from './routes/notices';
 import { createOrdersRouter } from './routes/orders';
 import { createProductsRouter } from './routes/products';
 import { createShopRouter } from './routes/shop';
+import { createStockRouter } from './routes/stock';
 import type { FakeServerState } from './state';
 
 export interface FakeServer {
@@ -29,6 +31,8 @@ export async function startFakeServer(state: FakeServerState): Promise<FakeServe
     .use(createAuthRouter(state))
     .use(createShopRouter(state))
     .use(createProductsRouter(state))
+    .use(createImagesRouter(state))
+    .use(createStockRouter(state))
     .use(createOrdersRouter(state))
     .use(createDashboardRouter(state))
     .use(createNoticesRouter(state))

@@ -1,4 +1,4 @@
-import type { Notice, Order, Product, Shop, Vendor } from '@/api/generated';
+import type { Notice, Order, Product, Shop, StockChange, Vendor } from '@/api/generated';
 
 /** One vendor's records. Tests arrange and inspect them directly. */
 export interface FakeServerState {
@@ -7,6 +7,8 @@ export interface FakeServerState {
   sessionToken: string | null;
   shop: Shop | null;
   products: Product[];
+  /** Served as the ledger of any product, newest first. */
+  stockChanges: StockChange[];
   orders: Order[];
   notices: Notice[];
 }

@@ -15,6 +15,10 @@ export async function pressSheetButton(name: string | RegExp): Promise<void> {
   await userEvent.press(within(sheet).getByRole('button', { name }));
 }
 
+export async function selectOption(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
 /** Replaces the text of each field, given by its label. */
 export async function fillFields(values: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(values)) {

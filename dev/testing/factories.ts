@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Notice, Order, OrderItem, OrderStatus, Product, Shop, Vendor } from '@/api/generated';
+import type {
+  Notice,
+  Order,
+  OrderItem,
+  OrderStatus,
+  Product,
+  Shop,
+  StockChange,
+  Vendor,
+} from '@/api/generated';
 
 /** 1 June 2026, 9:39 am in the shop's time zone. */
 export const CREATED_AT = '2026-06-01T04:09:00Z';
@@ -55,7 +64,24 @@ export function buildProduct(overrides: Partial<Product> = {}): Product {
     lowStockThreshold: 3,
     visible: true,
     archived: false,
+    imageUrls: [],
+    thumbnailUrl: null,
+    stockDaysLeft: null,
     updatedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildStockChange(overrides: Partial<StockChange> = {}): StockChange {
+  return {
+    id: randomUUID(),
+    reason: 'openingBalance',
+    deltaPacks: 10,
+    balancePacks: 10,
+    note: null,
+    orderId: null,
+    orderNo: null,
+    createdAt: CREATED_AT,
     ...overrides,
   };
 }
@@ -69,6 +95,7 @@ export function buildOrderItem(product: Product = buildProduct(), qty = 2): Orde
     priceMinor: product.priceMinor,
     qty,
     lineMinor: product.priceMinor * qty,
+    thumbnailUrl: product.thumbnailUrl,
   };
 }
 

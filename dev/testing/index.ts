@@ -1,3 +1,4 @@
 export * from './actions';
 export * from './factories';
 export * from './renderApp';
+export * from './renderScreens';

@@ -51,6 +51,7 @@ export async function renderApp({
     sessionToken: randomUUID(),
     shop: buildShop(),
     products: [],
+    stockChanges: [],
     orders: [],
     notices: [],
     // The server changes its records in place, and tests share theirs.

@@ -50,6 +50,6 @@ captureDemoScreen('stock-adjust-sheet', async (page) => {
 });
 
 captureDemoScreen('stock-history', async (page) => {
-  await openProduct(page, 'Pumpkin Seeds');
+  await openProduct(page, 'Dried Figs');
   await getButton(page, 'Stock history').click();
 });

@@ -1,23 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildOrder,
-  fillFields,
-  pressButton,
-  renderApp,
-  type RenderOptions,
-} from '../../../dev/testing';
+import { buildOrder, fillFields, pressButton, renderOrderDetail } from '../../../dev/testing';
 
 const STOCK_ERROR = {
   code: 'insufficientStock',
   message: 'Not enough stock for Roasted Almonds',
 } as const;
-
-async function renderOrderDetail(order = buildOrder(), options?: RenderOptions) {
-  const app = await renderApp({ orders: [order], ...options });
-  await pressButton(/Meera Nair/);
-  return app;
-}
 
 it('shows the items, totals, address and note', async () => {
   await renderOrderDetail(buildOrder({ deliveryFeeMinor: 60_00, note: 'Ring twice.' }));

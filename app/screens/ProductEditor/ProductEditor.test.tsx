@@ -3,18 +3,10 @@ import { screen } from '@testing-library/react-native';
 import {
   buildProduct,
   fillFields,
-  openTab,
   pressButton,
   renderApp,
-  type RenderOptions,
+  renderProductEditor,
 } from '../../../dev/testing';
-
-async function renderProductEditor(options?: RenderOptions) {
-  const app = await renderApp({ products: [buildProduct()], ...options });
-  await openTab('Products');
-  await pressButton(/Roasted Almonds/);
-  return app;
-}
 
 it('creates a product with its price in exact minor units', async () => {
   const { server } = await renderApp();
@@ -97,4 +89,18 @@ it('closes an unchanged form without asking', async () => {
   await pressButton('Back');
 
   expect(await screen.findByRole('heading', { name: 'Products' })).toBeOnTheScreen();
+});
+
+it('adds another pack size as a new product with the size in its name', async () => {
+  const { server } = await renderProductEditor();
+
+  await pressButton('Add another pack size');
+  await fillFields({ 'Pack size': '250', 'Price per pack': '620', 'Stock in packs': '6' });
+  await pressButton('Save product');
+
+  await screen.findByText('Roasted Almonds 250 g saved');
+  expect(server.state.products).toMatchObject([
+    { name: 'Roasted Almonds', packSize: 500 },
+    { name: 'Roasted Almonds 250 g', packSize: 250, description: buildProduct().description },
+  ]);
 });

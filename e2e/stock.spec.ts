@@ -1,0 +1,54 @@
+import {
+  fillFields,
+  getButton,
+  getField,
+  getText,
+  openProduct,
+  openTab,
+  signIn,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('the stock history lists a sale and a delivery with their balances', async ({
+  page,
+  shop,
+}) => {
+  const almonds = await shop.createProduct({ stockPacks: 10 });
+  await shop.placeOrder(almonds, 2, ['Confirmed']);
+  await signIn(page, shop.credentials);
+  await openProduct(page, almonds.name);
+
+  await getButton(page, 'Adjust stock').click();
+  await fillFields(page, { 'packs received': '24' });
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Stock history').click();
+
+  await expect(getText(page, /^\d+ left$/)).toHaveText(['32 left', '8 left', '10 left']);
+});
+
+test('a typed stock figure does not overwrite a sale that was confirmed meanwhile', async ({
+  page,
+  shop,
+  api,
+}) => {
+  const almonds = await shop.createProduct({ stockPacks: 10 });
+  await signIn(page, shop.credentials);
+  await openProduct(page, almonds.name);
+  await fillFields(page, { 'Stock in packs': '15' });
+  await shop.placeOrder(almonds, 2, ['Confirmed']);
+
+  await getButton(page, 'Save product').click();
+
+  await expect(page.getByRole('alert').filter({ hasText: /stock/i })).toContainText('8');
+  await expect(getField(page, 'Stock in packs')).toHaveValue('15');
+  expect(await api.getProduct(almonds.id)).toMatchObject({ stockPacks: 8 });
+});
+
+test('a low product with sales says how long its stock lasts', async ({ page, shop }) => {
+  await shop.placeOrder(await shop.createProduct({ stockPacks: 33 }), 30, ['Confirmed']);
+  await signIn(page, shop.credentials);
+
+  await openTab(page, 'Products');
+
+  await expect(getButton(page, /Roasted Almonds/)).toContainText('Lasts 3 days');
+});
