@@ -70,6 +70,30 @@ export interface PhotoService {
   createUploadPart: (uri: string) => Promise<UploadPart>;
 }
 
+/** Opens the system's share sheet. Cancelling it is not an error. */
+export interface SharingService {
+  shareText: (text: string) => Promise<void>;
+}
+
+/** Calendar dates as YYYY-MM-DD. Both limits are inclusive. */
+export interface DatePickerOptions {
+  date: string;
+  minimumDate?: string;
+  maximumDate?: string;
+}
+
+export interface CalendarProps extends DatePickerOptions {
+  onSelect: (date: string) => void;
+}
+
+export interface DateDialogProps extends CalendarProps {
+  onCancel: () => void;
+}
+
+/** Android has a complete date dialog; iOS has a calendar view that the app must present. */
+export type DatePickerViews =
+  { Dialog: ComponentType<DateDialogProps> } | { Calendar: ComponentType<CalendarProps> };
+
 export interface PinMapProps {
   coordinates: Coordinates;
   onChange: (coordinates: Coordinates) => void;
@@ -87,6 +111,8 @@ export interface Services {
   location: LocationService;
   links: LinkService;
   photos: PhotoService;
+  sharing: SharingService;
+  datePicker: DatePickerViews;
   hideSplashScreen: () => Promise<void>;
   /** A map with a movable pin that fills its parent; null when the build has no map provider. */
   PinMap: ComponentType<PinMapProps> | null;

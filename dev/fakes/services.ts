@@ -1,9 +1,11 @@
 import type { Coordinates, Services } from '@/services';
 
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
+import { FakeCalendar } from './FakeCalendar';
 import { FakePinMap } from './FakePinMap';
 import { createFakeLinks, type FakeLinks } from './links';
 import { createFakePhotos } from './photos';
+import { createFakeSharing, type FakeSharing } from './sharing';
 import { createMemoryStorage } from './storage';
 
 export const FAKE_COORDINATES: Coordinates = { lat: 28.6577, lng: 77.2206 };
@@ -12,6 +14,7 @@ export const FAKE_COORDINATES: Coordinates = { lat: 28.6577, lng: 77.2206 };
 export interface FakeServices extends Services {
   connectivity: FakeConnectivity;
   links: FakeLinks;
+  sharing: FakeSharing;
 }
 
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
@@ -27,6 +30,8 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     },
     links: createFakeLinks(),
     photos: createFakePhotos(),
+    sharing: createFakeSharing(),
+    datePicker: { Calendar: FakeCalendar },
     hideSplashScreen: () => Promise.resolve(),
     PinMap: FakePinMap,
     ...overrides,

@@ -1,4 +1,10 @@
-import type { Connectivity, KeyValueStorage, LinkService, Services } from '@/services';
+import type {
+  Connectivity,
+  KeyValueStorage,
+  LinkService,
+  Services,
+  SharingService,
+} from '@/services';
 
 import { createFakeConnectivity, createFakeServices } from '../fakes';
 import { browserPhotos } from './browserPhotos';
@@ -27,6 +33,10 @@ const browserLinks: LinkService = {
   },
 };
 
+const browserSharing: SharingService = {
+  shareText: async (text) => window.alert(text),
+};
+
 /** The in-memory fakes, except where state must survive a reload or follow the browser. */
 export function createBrowserServices(): Services {
   return {
@@ -37,5 +47,6 @@ export function createBrowserServices(): Services {
     connectivity: createBrowserConnectivity(),
     links: browserLinks,
     photos: browserPhotos,
+    sharing: browserSharing,
   };
 }

@@ -5,11 +5,13 @@ import BootSplash from 'react-native-bootsplash';
 import type { Services } from '../types';
 import { hasMapProvider, serverUrl } from './buildConfig';
 import { connectivity } from './connectivity';
+import { datePicker } from './datePicker';
 import { getDeviceLocale } from './locale';
 import { location } from './location';
 import { photos } from './photos';
 import { PinMap } from './PinMap';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 export const nativeServices: Services = {
   serverUrl,
@@ -23,6 +25,8 @@ export const nativeServices: Services = {
     openSettings: () => Linking.openSettings(),
   },
   photos,
+  sharing,
+  datePicker,
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
   PinMap: hasMapProvider ? PinMap : null,
 };

@@ -1,0 +1,15 @@
+import type { SharingService } from '@/services';
+
+export interface FakeSharing extends SharingService {
+  sharedTexts: string[];
+}
+
+export function createFakeSharing(): FakeSharing {
+  const sharedTexts: string[] = [];
+  return {
+    sharedTexts,
+    async shareText(text) {
+      sharedTexts.push(text);
+    },
+  };
+}
