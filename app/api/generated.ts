@@ -10,6 +10,14 @@ const injectedRtkApi = api.injectEndpoints({
     registerVendor: build.mutation<RegisterVendorApiResponse, RegisterVendorApiArg>({
       query: (queryArg) => ({ url: `/auth/register`, method: 'POST', body: queryArg.credentials }),
     }),
+    listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
+      query: (queryArg) => ({
+        url: `/customers`,
+        params: {
+          search: queryArg.search,
+        },
+      }),
+    }),
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
       query: () => ({ url: `/dashboard` }),
     }),
@@ -36,10 +44,15 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/orders`,
         params: {
           status: queryArg.status,
+          search: queryArg.search,
+          balance: queryArg.balance,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
+    }),
+    createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+      query: (queryArg) => ({ url: `/orders`, method: 'POST', body: queryArg.createOrderRequest }),
     }),
     getOrderCounts: build.query<GetOrderCountsApiResponse, GetOrderCountsApiArg>({
       query: () => ({ url: `/orders/counts` }),
@@ -47,11 +60,43 @@ const injectedRtkApi = api.injectEndpoints({
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
       query: (queryArg) => ({ url: `/orders/${encodeURIComponent(String(queryArg.id))}` }),
     }),
+    createPayment: build.mutation<CreatePaymentApiResponse, CreatePaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/payments`,
+        method: 'POST',
+        body: queryArg.createPaymentRequest,
+      }),
+    }),
     updateOrderStatus: build.mutation<UpdateOrderStatusApiResponse, UpdateOrderStatusApiArg>({
       query: (queryArg) => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/status`,
         method: 'POST',
         body: queryArg.updateOrderStatusRequest,
+      }),
+    }),
+    listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+      query: (queryArg) => ({
+        url: `/payments`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+          method: queryArg.method,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    refundPayment: build.mutation<RefundPaymentApiResponse, RefundPaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/refund`,
+        method: 'POST',
+      }),
+    }),
+    voidPayment: build.mutation<VoidPaymentApiResponse, VoidPaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/void`,
+        method: 'POST',
+        body: queryArg.voidPaymentRequest,
       }),
     }),
     listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
@@ -142,6 +187,11 @@ export type RegisterVendorApiResponse = /** status 201 undefined */ AuthSession;
 export type RegisterVendorApiArg = {
   credentials: Credentials;
 };
+export type ListCustomersApiResponse = /** status 200 undefined */ CustomerList;
+export type ListCustomersApiArg = {
+  /** Part of a name or phone number. */
+  search?: string;
+};
 export type GetDashboardApiResponse = /** status 200 undefined */ Dashboard;
 export type GetDashboardApiArg = void;
 export type CheckHealthApiResponse = unknown;
@@ -162,10 +212,17 @@ export type ListNoticesApiArg = {
 export type ListOrdersApiResponse = /** status 200 undefined */ OrderPage;
 export type ListOrdersApiArg = {
   status?: OrderStatus;
+  /** An order number, or part of the customer's name or phone number. */
+  search?: string;
+  balance?: 'due' | 'refundDue';
   /** `nextCursor` of the previous page. */
   cursor?: string;
   /** Page size. Defaults to 50. */
   limit?: number;
+};
+export type CreateOrderApiResponse = /** status 201 undefined */ Order;
+export type CreateOrderApiArg = {
+  createOrderRequest: CreateOrderRequest;
 };
 export type GetOrderCountsApiResponse = /** status 200 undefined */ OrderCounts;
 export type GetOrderCountsApiArg = void;
@@ -173,10 +230,36 @@ export type GetOrderApiResponse = /** status 200 undefined */ Order;
 export type GetOrderApiArg = {
   id: string;
 };
+export type CreatePaymentApiResponse = /** status 201 undefined */ Order;
+export type CreatePaymentApiArg = {
+  id: string;
+  createPaymentRequest: CreatePaymentRequest;
+};
 export type UpdateOrderStatusApiResponse = /** status 200 undefined */ Order;
 export type UpdateOrderStatusApiArg = {
   id: string;
   updateOrderStatusRequest: UpdateOrderStatusRequest;
+};
+export type ListPaymentsApiResponse = /** status 200 undefined */ PaymentPage;
+export type ListPaymentsApiArg = {
+  /** First date, in the shop's time zone. */
+  from?: string;
+  /** Last date, inclusive. */
+  to?: string;
+  method?: PaymentMethod;
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** Page size. Defaults to 50. */
+  limit?: number;
+};
+export type RefundPaymentApiResponse = /** status 200 undefined */ Order;
+export type RefundPaymentApiArg = {
+  id: string;
+};
+export type VoidPaymentApiResponse = /** status 200 undefined */ Order;
+export type VoidPaymentApiArg = {
+  id: string;
+  voidPaymentRequest: VoidPaymentRequest;
 };
 export type ListProductsApiResponse = /** status 200 undefined */ ProductList;
 export type ListProductsApiArg = void;
@@ -264,6 +347,11 @@ export type ErrorCode =
   | 'invalidTransition'
   | 'imageLimitReached'
   | 'imagesChanged'
+  | 'productUnavailable'
+  | 'overpayment'
+  | 'orderCancelled'
+  | 'paymentNotVoidable'
+  | 'paymentNotRefundable'
   | 'serviceUnavailable'
   | 'internalError';
 export type ErrorBody = {
@@ -276,11 +364,21 @@ export type ErrorBody = {
   };
   /** Present for `archivedName` and `insufficientStock`. */
   productId?: string;
+  /** Present for `overpayment`. */
+  dueMinor?: number;
 };
 export type Credentials = {
   email: string;
   /** 8 to 128 characters. */
   password: string;
+};
+export type Customer = {
+  name: string;
+  phone: string;
+  deliveryAddress: string;
+};
+export type CustomerList = {
+  items: Customer[];
 };
 export type OrderStatus = 'Pending' | 'Confirmed' | 'Dispatched' | 'Delivered' | 'Cancelled';
 export type RecordSource = 'storefront' | 'manual';
@@ -300,6 +398,20 @@ export type PaymentState = 'Unpaid' | 'Partial' | 'Paid';
 export type OrderHistoryEntry = {
   status: OrderStatus;
   at: string;
+};
+export type PaymentMethod = 'cashOnDelivery' | 'bankTransfer' | 'card' | 'wallet';
+export type Payment = {
+  id: string;
+  orderId: string;
+  amountMinor: number;
+  method: PaymentMethod;
+  reference: string | null;
+  source: RecordSource;
+  receivedAt: string;
+  voidedAt: string | null;
+  voidReason: string | null;
+  refundedAt: string | null;
+  idempotencyKey: string | null;
 };
 export type Order = {
   id: string;
@@ -321,6 +433,8 @@ export type Order = {
   cancelReason: string | null;
   /** Oldest entry first. */
   history: OrderHistoryEntry[];
+  /** Oldest first, voided and refunded ones included. */
+  payments: Payment[];
   createdAt: string;
 };
 export type Dashboard = {
@@ -334,6 +448,9 @@ export type Dashboard = {
   productCount: number;
   /** Includes out-of-stock and hidden products; excludes archived ones. */
   lowStockCount: number;
+  /** Unpaid balance of all orders that are not Cancelled. */
+  outstandingMinor: number;
+  outstandingOrderCount: number;
   latestOrders: Order[];
 };
 export type LiveEvent =
@@ -383,12 +500,35 @@ export type OrderPage = {
   items: Order[];
   nextCursor: string | null;
 };
+export type OrderLine = {
+  productId: string;
+  qty: number;
+};
+export type CreateOrderRequest = {
+  customerName: string;
+  customerPhone: string;
+  deliveryAddress: string;
+  note?: string | null;
+  deliveryFeeMinor: number;
+  items: OrderLine[];
+  idempotencyKey?: string | null;
+};
 export type OrderCounts = {
   Pending: number;
   Confirmed: number;
   Dispatched: number;
   Delivered: number;
   Cancelled: number;
+};
+export type CreatePaymentRequest = {
+  amountMinor: number;
+  method: PaymentMethod;
+  reference?: string | null;
+  /** When the vendor recorded the payment, by the client's clock. Defaults to now. */
+  receivedAt?: string | null;
+  /** When this request was sent, by the client's clock. Corrects `receivedAt` for clock offset. */
+  sentAt?: string | null;
+  idempotencyKey?: string | null;
 };
 export type UpdateOrderStatusRequest = {
   status: OrderStatus;
@@ -402,6 +542,26 @@ export type UpdateOrderStatusRequest = {
   occurredAt?: string | null;
   /** When this request was sent, by the client's clock. Corrects `occurredAt` for clock offset. */
   sentAt?: string | null;
+};
+export type PaymentListItem = Payment & {
+  orderNo: number;
+  customerName: string;
+  orderStatus: OrderStatus;
+};
+export type PaymentPage = {
+  items: PaymentListItem[];
+  nextCursor: string | null;
+  /** Total of the payments that match the filters, refunded ones included, voided ones not. */
+  receivedMinor: number;
+  /** Total of the refunds that match the filters, by the date of the refund. */
+  refundedMinor: number;
+  /** Present unpaid balance of all orders that are not Cancelled, whatever the filters. */
+  outstandingMinor: number;
+  /** Money still held for Cancelled orders, whatever the filters. */
+  refundDueMinor: number;
+};
+export type VoidPaymentRequest = {
+  reason: string;
 };
 export type ProductCategory = 'nuts' | 'driedFruit' | 'seeds' | 'mixes' | 'other';
 export type Product = {

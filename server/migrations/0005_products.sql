@@ -49,8 +49,8 @@ BEGIN
             product.shop_id,
             'lowStock',
             product.id,
-            product.name
-                || CASE product.stock_packs WHEN 0 THEN ' is out of stock' ELSE ' is running low' END,
+            product.name || ' is '
+                || CASE product.stock_packs WHEN 0 THEN 'out of stock' ELSE 'running low' END,
             product.stock_packs
                 || CASE product.stock_packs WHEN 1 THEN ' pack left' ELSE ' packs left' END
         );

@@ -34,6 +34,8 @@ CREATE TABLE orders (
     created_at timestamptz NOT NULL DEFAULT clock_timestamp()
         CHECK (created_at BETWEEN '2000-01-01Z' AND '2200-01-01Z'),
     UNIQUE (shop_id, order_no),
+    -- Target of the foreign keys that tie a record to an order of its own shop.
+    UNIQUE (id, shop_id),
     CONSTRAINT orders_paid_within_total CHECK (paid_minor BETWEEN 0 AND total_minor),
     CONSTRAINT orders_delivered_has_time CHECK ((status = 'Delivered') = (delivered_at IS NOT NULL))
 );
@@ -128,7 +130,9 @@ BEGIN
     NEW.customer_phone := trim(NEW.customer_phone);
     NEW.delivery_address := trim(NEW.delivery_address);
     NEW.note := nullif(trim(NEW.note), '');
-    NEW.history := jsonb_build_array(jsonb_build_object('status', NEW.status, 'at', NEW.created_at));
+    NEW.history := jsonb_build_array(
+        jsonb_build_object('status', NEW.status, 'at', NEW.created_at)
+    );
     RETURN NEW;
 END;
 $$;

@@ -2,7 +2,7 @@ use std::{collections::BTreeMap, io};
 
 use uuid::Uuid;
 
-use crate::orders::OrderStatus;
+use crate::{money::Money, orders::OrderStatus};
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -59,6 +59,16 @@ pub enum ApiError {
     ImageLimitReached { limit: usize },
     #[error("The photos changed while you were editing. Check them and save again")]
     ImagesChanged,
+    #[error("A product in this order was deleted or archived. Remove it and try again")]
+    ProductUnavailable,
+    #[error("This payment is more than the {due} due on the order")]
+    Overpayment { due: Money },
+    #[error("A cancelled order cannot take payments")]
+    OrderCancelled,
+    #[error("Only a payment that you recorded and have not refunded can be voided")]
+    PaymentNotVoidable,
+    #[error("Only money held for a cancelled order can be marked refunded")]
+    PaymentNotRefundable,
 
     #[error("Anjeer is unavailable right now. Try again in a moment")]
     DatabaseUnavailable(#[source] sqlx::Error),
@@ -82,6 +92,11 @@ impl From<sqlx::Error> for ApiError {
             Self::Internal(error.into())
         }
     }
+}
+
+/// Returns the name of the violated constraint. The triggers' own checks report one too.
+pub fn get_constraint_name(error: &sqlx::Error) -> Option<&str> {
+    error.as_database_error()?.constraint()
 }
 
 const TRANSIENT_SQLSTATE_CLASSES: [&str; 7] = [

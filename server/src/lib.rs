@@ -3,14 +3,17 @@
 mod auth;
 mod blocking;
 mod config;
+mod customers;
 mod dashboard;
 mod error;
 mod health;
 mod http;
 mod images;
 mod live;
+mod money;
 mod notices;
 mod orders;
+mod payments;
 mod products;
 mod router;
 mod server;

@@ -6,14 +6,14 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::{
     auth,
     config::Config,
-    dashboard,
+    customers, dashboard,
     error::ApiError,
     health,
     http::{
         extract::MAX_JSON_BODY_BYTES,
         openapi::{ApiDocument, add_error_responses},
     },
-    images, live, notices, orders, products, shops,
+    images, live, notices, orders, payments, products, shops,
     state::AppState,
     stock,
 };
@@ -40,12 +40,14 @@ pub fn build_openapi() -> utoipa::openapi::OpenApi {
 fn merge_feature_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(auth::build_routes())
+        .merge(customers::build_routes())
         .merge(dashboard::build_routes())
         .merge(health::build_routes())
         .merge(images::build_routes())
         .merge(live::build_routes())
         .merge(notices::build_routes())
         .merge(orders::build_routes())
+        .merge(payments::build_routes())
         .merge(products::build_routes())
         .merge(shops::build_routes())
         .merge(stock::build_routes())

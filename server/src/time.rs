@@ -1,7 +1,16 @@
 //! Time zone and clock arithmetic. SQL receives only instants, never zone names.
 
-use chrono::{DateTime, NaiveDate, NaiveTime, TimeDelta, Utc};
+use std::ops::{Range, RangeInclusive};
+
+use chrono::{DateTime, Days, NaiveDate, NaiveTime, TimeDelta, Utc};
 use chrono_tz::{GapInfo, Tz};
+
+pub type TimeRange = Range<DateTime<Utc>>;
+
+/// Returns the instants that `dates` cover in `time_zone`.
+pub fn get_time_range(dates: &RangeInclusive<NaiveDate>, time_zone: Tz) -> TimeRange {
+    get_day_start(*dates.start(), time_zone)..get_day_start(*dates.end() + Days::new(1), time_zone)
+}
 
 /// Returns the first instant of `date` in `time_zone`.
 pub fn get_day_start(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {

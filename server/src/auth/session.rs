@@ -11,6 +11,7 @@ use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult},
+    money::Currency,
     state::AppState,
 };
 
@@ -29,6 +30,7 @@ pub struct CurrentSession {
 #[derive(Clone, Copy)]
 pub struct CurrentShop {
     pub id: Uuid,
+    pub currency: Currency,
     pub time_zone: Tz,
 }
 
@@ -82,7 +84,7 @@ pub async fn authenticate_token(pool: &PgPool, token: &str) -> ApiResult<Current
     let row = sqlx::query!(
         r#"
         SELECT sessions.vendor_id, sessions.last_used_at,
-            shops.id AS "shop_id?", shops.time_zone AS "time_zone?"
+            shops.id AS "shop_id?", shops.currency AS "currency?", shops.time_zone AS "time_zone?"
         FROM sessions
         LEFT JOIN shops USING (vendor_id)
         WHERE sessions.token_hash = $1 AND sessions.last_used_at > $2
@@ -98,14 +100,9 @@ pub async fn authenticate_token(pool: &PgPool, token: &str) -> ApiResult<Current
         renew_session(pool, &token_hash).await?;
     }
 
-    let shop = match row.shop_id.zip(row.time_zone) {
-        Some((id, time_zone)) => Some(CurrentShop {
-            id,
-            time_zone: time_zone
-                .parse()
-                .with_context(|| format!("invalid shops.time_zone {time_zone:?}"))?,
-        }),
-        None => None,
+    let shop = match (row.shop_id, row.currency, row.time_zone) {
+        (Some(id), Some(currency), Some(time_zone)) => Some(parse_shop(id, &currency, &time_zone)?),
+        _ => None,
     };
     Ok(CurrentSession {
         vendor_id: row.vendor_id,
@@ -139,6 +136,17 @@ async fn renew_session(pool: &PgPool, token_hash: &[u8]) -> sqlx::Result<()> {
     .execute(pool)
     .await?;
     Ok(())
+}
+
+fn parse_shop(id: Uuid, currency: &str, time_zone: &str) -> anyhow::Result<CurrentShop> {
+    Ok(CurrentShop {
+        id,
+        currency: Currency::from_code(currency)
+            .with_context(|| format!("invalid shops.currency {currency:?}"))?,
+        time_zone: time_zone
+            .parse()
+            .with_context(|| format!("invalid shops.time_zone {time_zone:?}"))?,
+    })
 }
 
 fn hash_token(token: &str) -> Vec<u8> {

@@ -1,10 +1,13 @@
 //! Normalization and validation rules for fields that several requests share.
 
+use chrono::NaiveDate;
 use serde::{Deserialize, Deserializer, de::Error};
 use validator::{ValidateEmail, ValidationError};
 
 const MAX_AMOUNT_MINOR: i64 = 1_000_000_000_000;
 pub const MAX_PACK_COUNT: i32 = 1_000_000;
+pub const MIN_DATE: NaiveDate = NaiveDate::from_ymd_opt(2000, 1, 1).unwrap();
+pub const MAX_DATE: NaiveDate = NaiveDate::from_ymd_opt(2199, 12, 31).unwrap();
 
 pub type ValidationResult = Result<(), ValidationError>;
 
@@ -55,6 +58,34 @@ pub fn validate_phone(phone: &str) -> ValidationResult {
     check_rule(
         (5..=15).contains(&digit_count) && !has_letters && phone.chars().count() <= 30,
         "Enter a valid phone number",
+    )
+}
+
+pub fn validate_address(address: &str) -> ValidationResult {
+    check_rule(
+        (1..=500).contains(&address.chars().count()),
+        "Enter an address of up to 500 characters",
+    )
+}
+
+pub fn validate_customer_name(name: &str) -> ValidationResult {
+    check_rule(
+        (1..=100).contains(&name.chars().count()),
+        "Enter a name of up to 100 characters",
+    )
+}
+
+pub fn validate_search(search: &str) -> ValidationResult {
+    check_rule(
+        search.chars().count() <= 100,
+        "Search for up to 100 characters",
+    )
+}
+
+pub fn validate_date(date: &NaiveDate) -> ValidationResult {
+    check_rule(
+        (MIN_DATE..=MAX_DATE).contains(date),
+        "Choose a date in the years 2000 to 2199",
     )
 }
 

@@ -1,5 +1,6 @@
 //! Request parsing and response conventions that every feature shares.
 
+pub mod error_code;
 pub mod error_response;
 pub mod extract;
 pub mod input;

@@ -30,7 +30,12 @@ pub async fn load_orders(
             status AS "status: _", source AS "source: _", items AS "items: _",
             subtotal_minor, delivery_fee_minor, total_minor, paid_minor,
             payment_state AS "payment_state: _", courier, tracking_ref, cancel_reason,
-            history AS "history: _", created_at
+            history AS "history: _", created_at,
+            ARRAY(
+                SELECT payments FROM payments
+                WHERE order_id = orders.id
+                ORDER BY received_at
+            ) AS "payments!: _"
         FROM orders
         WHERE shop_id = $1 AND id = ANY($2)
         ORDER BY order_no DESC

@@ -1,11 +1,17 @@
 //! Orders and their status transitions. Database triggers number and price a new order.
 
+mod creation;
+mod listing;
 mod loading;
 mod model;
 mod queries;
+mod requests;
 mod routes;
 mod transition;
 
-pub use model::{Order, OrderFilter, OrderStatus};
-pub use queries::list_orders;
+pub use listing::list_orders;
+pub use loading::get_order;
+pub use model::{Order, OrderStatus, RecordSource};
+pub use queries::lock_order;
+pub use requests::OrderFilter;
 pub use routes::build_routes;

@@ -1,11 +1,10 @@
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
-use utoipa::{IntoParams, ToSchema};
+use utoipa::ToSchema;
 use uuid::Uuid;
-use validator::Validate;
 
-use crate::{http::input::trim_optional_text, products::PackUnit};
+use crate::{payments::Payment, products::PackUnit};
 
 #[derive(Clone, Copy, Debug, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[sqlx(type_name = "order_status")]
@@ -37,7 +36,7 @@ pub enum PaymentState {
 }
 
 /// Whether the storefront or the vendor created a record.
-#[derive(Serialize, ToSchema, sqlx::Type)]
+#[derive(PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "record_source", rename_all = "camelCase")]
 pub enum RecordSource {
@@ -73,6 +72,8 @@ pub struct Order {
     /// Oldest entry first.
     #[schema(value_type = Vec<OrderHistoryEntry>)]
     pub history: Json<Vec<OrderHistoryEntry>>,
+    /// Oldest first, voided and refunded ones included.
+    pub payments: Vec<Payment>,
     pub created_at: DateTime<Utc>,
 }
 
@@ -115,32 +116,4 @@ pub struct OrderCounts {
     pub dispatched: i64,
     pub delivered: i64,
     pub cancelled: i64,
-}
-
-#[derive(Default, Deserialize, IntoParams, Validate)]
-#[into_params(parameter_in = Query)]
-pub struct OrderFilter {
-    pub status: Option<OrderStatus>,
-}
-
-#[derive(Deserialize, ToSchema, Validate)]
-#[serde(rename_all = "camelCase")]
-pub struct UpdateOrderStatusRequest {
-    pub status: OrderStatus,
-    /// Required for Cancelled, ignored otherwise.
-    #[serde(default, deserialize_with = "trim_optional_text")]
-    #[validate(length(max = 500, message = "Keep the reason within 500 characters"))]
-    pub cancel_reason: Option<String>,
-    /// Stored for Dispatched, ignored otherwise.
-    #[serde(default, deserialize_with = "trim_optional_text")]
-    #[validate(length(max = 100, message = "Keep the courier within 100 characters"))]
-    pub courier: Option<String>,
-    /// Stored for Dispatched, ignored otherwise.
-    #[serde(default, deserialize_with = "trim_optional_text")]
-    #[validate(length(max = 200, message = "Keep the tracking number within 200 characters"))]
-    pub tracking_ref: Option<String>,
-    /// When the vendor made the transition, by the client's clock. Defaults to now.
-    pub occurred_at: Option<DateTime<Utc>>,
-    /// When this request was sent, by the client's clock. Corrects `occurredAt` for clock offset.
-    pub sent_at: Option<DateTime<Utc>>,
 }

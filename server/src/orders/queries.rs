@@ -3,11 +3,8 @@ use sqlx::{PgConnection, PgPool, types::Json};
 use uuid::Uuid;
 
 use super::{
-    loading::load_orders,
-    model::{
-        Order, OrderCounts, OrderFilter, OrderHistoryEntry, OrderItem, OrderStatus,
-        UpdateOrderStatusRequest,
-    },
+    model::{OrderCounts, OrderHistoryEntry, OrderItem, OrderStatus},
+    requests::UpdateOrderStatusRequest,
 };
 use crate::error::{ApiError, ApiResult};
 
@@ -16,53 +13,8 @@ pub struct LockedOrder {
     pub status: OrderStatus,
     pub items: Json<Vec<OrderItem>>,
     pub history: Json<Vec<OrderHistoryEntry>>,
-}
-
-/// Returns up to `row_limit` orders numbered below `before_order_no`, newest first.
-pub async fn list_orders(
-    connection: &mut PgConnection,
-    shop_id: Uuid,
-    filter: &OrderFilter,
-    before_order_no: i64,
-    row_limit: i64,
-) -> sqlx::Result<Vec<Order>> {
-    // One statement per filter, so that each prepared plan uses the matching index.
-    let order_ids = match filter.status {
-        Some(status) => {
-            sqlx::query_scalar!(
-                r#"
-                SELECT id
-                FROM orders
-                WHERE shop_id = $1 AND status = $2 AND order_no < $3
-                ORDER BY order_no DESC
-                LIMIT $4
-                "#,
-                shop_id,
-                status as _,
-                before_order_no,
-                row_limit,
-            )
-            .fetch_all(&mut *connection)
-            .await?
-        }
-        None => {
-            sqlx::query_scalar!(
-                r#"
-                SELECT id
-                FROM orders
-                WHERE shop_id = $1 AND order_no < $2
-                ORDER BY order_no DESC
-                LIMIT $3
-                "#,
-                shop_id,
-                before_order_no,
-                row_limit,
-            )
-            .fetch_all(&mut *connection)
-            .await?
-        }
-    };
-    load_orders(connection, shop_id, &order_ids).await
+    pub balance_minor: i64,
+    pub created_at: DateTime<Utc>,
 }
 
 pub async fn count_orders(pool: &PgPool, shop_id: Uuid) -> sqlx::Result<OrderCounts> {
@@ -91,7 +43,8 @@ pub async fn lock_order(
     sqlx::query_as!(
         LockedOrder,
         r#"
-        SELECT id, status AS "status: _", items AS "items: _", history AS "history: _"
+        SELECT id, status AS "status: _", items AS "items: _", history AS "history: _",
+            balance_minor, created_at
         FROM orders
         WHERE shop_id = $1 AND id = $2
         FOR NO KEY UPDATE

@@ -5,8 +5,9 @@ use uuid::Uuid;
 
 use super::{
     loading,
-    model::{Order, OrderStatus, UpdateOrderStatusRequest},
+    model::{Order, OrderStatus},
     queries::{self, LockedOrder},
+    requests::UpdateOrderStatusRequest,
 };
 use crate::{
     error::{ApiError, ApiResult},

@@ -5,7 +5,8 @@ use uuid::Uuid;
 use validator::Validate;
 
 use crate::http::input::{
-    normalize_email, trim_text, validate_email, validate_pack_count, validate_phone,
+    normalize_email, trim_text, validate_address, validate_email, validate_pack_count,
+    validate_phone,
 };
 
 #[derive(Serialize, ToSchema)]
@@ -43,11 +44,7 @@ pub struct SaveShopRequest {
     #[validate(custom(function = validate_email))]
     pub email: String,
     #[serde(deserialize_with = "trim_text")]
-    #[validate(length(
-        min = 1,
-        max = 500,
-        message = "Enter an address of up to 500 characters"
-    ))]
+    #[validate(custom(function = validate_address))]
     pub address_text: String,
     #[validate(range(min = -90.0, max = 90.0, message = "Latitude must be from -90 to 90"))]
     pub lat: Option<f64>,

@@ -1,11 +1,14 @@
 //! The currencies and time zones that a shop can use.
 
 use chrono_tz::{TZ_VARIANTS, Tz};
-use iso_currency::{Currency, IntoEnumIterator};
+use iso_currency::IntoEnumIterator;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use crate::error::{ApiError, ApiResult};
+use crate::{
+    error::{ApiError, ApiResult},
+    money::Currency,
+};
 
 /// Names outside these areas, such as `US/Eastern`, are accepted but not listed.
 const LISTED_TIME_ZONE_PREFIXES: [&str; 9] = [
@@ -34,13 +37,8 @@ struct CurrencyOption {
     symbol: String,
 }
 
-pub struct ShopCurrency {
-    pub code: &'static str,
-    pub exponent: i32,
-}
-
 pub fn build_shop_options() -> ShopOptions {
-    let currencies = Currency::iter()
+    let currencies = iso_currency::Currency::iter()
         .filter(|currency| is_in_circulation(*currency))
         .map(|currency| CurrencyOption {
             code: currency.code(),
@@ -63,19 +61,9 @@ pub fn build_shop_options() -> ShopOptions {
     }
 }
 
-pub fn parse_currency(code: &str) -> ApiResult<ShopCurrency> {
-    if let Some(currency) = Currency::from_code(&code.to_ascii_uppercase())
-        && let Some(exponent) = currency.exponent()
-    {
-        return Ok(ShopCurrency {
-            code: currency.code(),
-            exponent: exponent.into(),
-        });
-    }
-    Err(ApiError::from_field(
-        "currency",
-        "Choose a currency from the list",
-    ))
+pub fn parse_currency(code: &str) -> ApiResult<Currency> {
+    Currency::from_code(&code.to_ascii_uppercase())
+        .ok_or_else(|| ApiError::from_field("currency", "Choose a currency from the list"))
 }
 
 pub fn parse_time_zone(name: &str) -> ApiResult<Tz> {
@@ -85,6 +73,6 @@ pub fn parse_time_zone(name: &str) -> ApiResult<Tz> {
         .ok_or_else(|| ApiError::from_field("timeZone", "Choose a time zone from the list"))
 }
 
-fn is_in_circulation(currency: Currency) -> bool {
+fn is_in_circulation(currency: iso_currency::Currency) -> bool {
     !currency.is_fund() && !currency.is_special() && currency.is_superseded().is_none()
 }

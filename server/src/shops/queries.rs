@@ -2,11 +2,11 @@ use chrono_tz::Tz;
 use sqlx::{PgConnection, PgExecutor, PgPool, PgTransaction};
 use uuid::Uuid;
 
-use super::{
-    model::{SaveShopRequest, Shop},
-    options::ShopCurrency,
+use super::model::{SaveShopRequest, Shop};
+use crate::{
+    error::{ApiError, ApiResult},
+    money::Currency,
 };
-use crate::error::{ApiError, ApiResult};
 
 /// Begins a transaction that writes the shop's records.
 ///
@@ -75,7 +75,7 @@ pub async fn upsert_shop(
     connection: &mut PgConnection,
     vendor_id: Uuid,
     request: &SaveShopRequest,
-    currency: &ShopCurrency,
+    currency: Currency,
     time_zone: Tz,
 ) -> sqlx::Result<()> {
     sqlx::query!(
@@ -105,7 +105,7 @@ pub async fn upsert_shop(
         request.lat,
         request.lng,
         currency.code,
-        currency.exponent,
+        i32::from(currency.exponent),
         time_zone.name(),
         request.default_low_stock,
     )

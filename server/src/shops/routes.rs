@@ -62,7 +62,7 @@ async fn save_shop(
     if previous_shop.is_some_and(|shop| shop.currency_locked && shop.currency != currency.code) {
         return Err(ApiError::CurrencyLocked);
     }
-    queries::upsert_shop(&mut transaction, vendor_id, &request, &currency, time_zone).await?;
+    queries::upsert_shop(&mut transaction, vendor_id, &request, currency, time_zone).await?;
     let shop = queries::find_shop(&mut *transaction, vendor_id).await?;
     transaction.commit().await?;
     shop.map(Json).ok_or(ApiError::ShopNotFound)

@@ -1,0 +1,7 @@
+//! Past customers, derived from orders.
+
+mod model;
+mod queries;
+mod routes;
+
+pub use routes::build_routes;
