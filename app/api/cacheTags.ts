@@ -26,6 +26,11 @@ export const taggedApi = generatedApi.enhanceEndpoints({
 
     getOrder: { providesTags: ['Order'] },
     getOrderCounts: { providesTags: ['Order'] },
+    listCustomers: { providesTags: ['Order'] },
+    createOrder: { invalidatesTags: invalidateWhenReachable('Order') },
+    createPayment: { invalidatesTags: invalidateWhenReachable('Order') },
+    voidPayment: { invalidatesTags: invalidateWhenReachable('Order') },
+    refundPayment: { invalidatesTags: invalidateWhenReachable('Order') },
     updateOrderStatus: { invalidatesTags: invalidateWhenReachable('Order', 'Product') },
   },
 });

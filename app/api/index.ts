@@ -5,4 +5,6 @@ export type * from './generated';
 export * from './imageApi';
 export * from './orderRules';
 export * from './paging';
+export * from './paymentApi';
+export * from './paymentRules';
 export * from './productRules';

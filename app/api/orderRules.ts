@@ -24,5 +24,19 @@ export function canTransition(currentStatus: OrderStatus, targetStatus: OrderSta
 
 /** Rises with every change to an order, so it ranks two copies without trusting a clock. */
 export function getOrderRevision(order: Order): number {
-  return order.history.length;
+  const reversedPayments = order.payments.filter(
+    (payment) => payment.voidedAt ?? payment.refundedAt,
+  );
+  return order.history.length + order.payments.length + reversedPayments.length;
+}
+
+/** Sums every line of the product, since an order can list it more than once. */
+export function getOrderedPacks(order: Order, productId: string): number {
+  return order.items
+    .filter((item) => item.productId === productId)
+    .reduce((sum, item) => sum + item.qty, 0);
+}
+
+export function compareNewestFirst(first: Order, second: Order): number {
+  return second.orderNo - first.orderNo;
 }

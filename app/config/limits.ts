@@ -11,5 +11,8 @@ export const limits = {
   addressLength: 500,
   reasonLength: 500,
   referenceLength: 100,
-  searchLength: 80,
+  searchLength: 100,
+  customerNameLength: 100,
+  orderNoteLength: 1000,
+  orderLineCount: 200,
 };

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { NewOrderScreen } from '@/screens/NewOrder';
 import { OrderDetailScreen } from '@/screens/OrderDetail';
+import { OrdersByBalanceScreen } from '@/screens/OrdersByBalance';
+import { PaymentsScreen } from '@/screens/Payments';
 import { ProductEditorScreen } from '@/screens/ProductEditor';
 import { StockHistoryScreen } from '@/screens/StockHistory';
 import { SyncManager } from '@/sync';
@@ -27,6 +30,9 @@ export function ShopNavigator(): ReactElement {
           getId={({ params }) => params.productId}
         />
         <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+        <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+        <Stack.Screen name="OrdersByBalance" component={OrdersByBalanceScreen} />
+        <Stack.Screen name="Payments" component={PaymentsScreen} />
       </Stack.Navigator>
       <ToastHost />
       <SyncManager />

@@ -17,6 +17,9 @@ export type StackParamList = {
   Register: undefined;
   Tabs: NavigatorScreenParams<TabParamList>;
   OrderDetail: { orderId: string };
+  NewOrder: undefined;
+  OrdersByBalance: { balance: 'due' | 'refundDue' };
+  Payments: undefined;
   ProductEditor: { productId?: string; templateProductId?: string };
   StockHistory: { productId: string };
 };

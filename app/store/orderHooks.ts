@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import {
   api,
+  compareNewestFirst,
   getPageItems,
   type Order,
   type OrderFilter,
@@ -44,10 +45,7 @@ export function useOrderList(filter: OrderFilter): OrderList {
   const candidates = useOrdersById([...candidateIds]);
 
   const orders = useMemo(
-    () =>
-      candidates
-        .filter((order) => !status || order.status === status)
-        .sort((first, second) => second.orderNo - first.orderNo),
+    () => candidates.filter((order) => !status || order.status === status).sort(compareNewestFirst),
     [candidates, status],
   );
   return { orders: listedIds && orders, query };

@@ -1,6 +1,13 @@
-import { canTransition, type Order, type OrderCounts, type OrderStatus } from '@/api';
+import {
+  canTransition,
+  getDueMinor,
+  type Order,
+  type OrderCounts,
+  type OrderStatus,
+  type Payment,
+} from '@/api';
 
-import type { OutboxEntry, TransitionRequest } from './outboxSlice';
+import type { OutboxEntry, PaymentRequest, TransitionRequest } from './outboxSlice';
 
 function applyTransition(order: Order, request: TransitionRequest, queuedAt: string): Order {
   if (!canTransition(order.status, request.status)) {
@@ -16,8 +23,38 @@ function applyTransition(order: Order, request: TransitionRequest, queuedAt: str
   };
 }
 
+function applyPayment(order: Order, request: PaymentRequest, queuedAt: string): Order {
+  const isApplied = order.payments.some(
+    (payment) => payment.idempotencyKey === request.idempotencyKey,
+  );
+  if (isApplied || request.amountMinor > getDueMinor(order)) {
+    return order;
+  }
+
+  const payment: Payment = {
+    ...request,
+    id: request.idempotencyKey,
+    orderId: order.id,
+    reference: request.reference ?? null,
+    source: 'manual',
+    receivedAt: queuedAt,
+    voidedAt: null,
+    voidReason: null,
+    refundedAt: null,
+  };
+  const paidMinor = order.paidMinor + payment.amountMinor;
+  return {
+    ...order,
+    paidMinor,
+    paymentState: paidMinor === order.totalMinor ? 'Paid' : 'Partial',
+    payments: [...order.payments, payment],
+  };
+}
+
 function applyEntry(order: Order, { change, queuedAt }: OutboxEntry): Order {
-  return applyTransition(order, change.request, queuedAt);
+  return change.kind === 'transition'
+    ? applyTransition(order, change.request, queuedAt)
+    : applyPayment(order, change.request, queuedAt);
 }
 
 /** Returns the order as it will be once its queued entries are sent. Applied entries are skipped. */

@@ -1,10 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ErrorBody, UpdateOrderStatusRequest } from '@/api';
+import type { CreatePaymentRequest, ErrorBody, UpdateOrderStatusRequest } from '@/api';
 
 export type TransitionRequest = Omit<UpdateOrderStatusRequest, 'occurredAt' | 'sentAt'>;
 
-export type OrderChange = { kind: 'transition'; request: TransitionRequest };
+export type PaymentRequest = Omit<CreatePaymentRequest, 'receivedAt' | 'sentAt'> & {
+  idempotencyKey: string;
+};
+
+export type OrderChange =
+  { kind: 'transition'; request: TransitionRequest } | { kind: 'payment'; request: PaymentRequest };
 
 export interface OutboxEntry {
   /** Equal for repeats of one change, so that a double tap queues it once. */

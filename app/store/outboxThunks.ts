@@ -3,7 +3,12 @@ import type { Order } from '@/api';
 import { cacheOrder } from './cacheOrder';
 import type { AppThunk } from './createStore';
 import { selectCachedOrders } from './orderSelectors';
-import { addEntry, type OrderChange, type TransitionRequest } from './outboxSlice';
+import {
+  addEntry,
+  type OrderChange,
+  type PaymentRequest,
+  type TransitionRequest,
+} from './outboxSlice';
 import { selectVendor } from './sessionSlice';
 
 /** Resolves once the entry is in the phone's storage. */
@@ -35,4 +40,8 @@ function queueChange(entryId: string, order: Order, change: OrderChange): AppThu
 
 export function queueTransition(order: Order, request: TransitionRequest): AppThunk<Promise<void>> {
   return queueChange(`${order.id}:${request.status}`, order, { kind: 'transition', request });
+}
+
+export function queuePayment(order: Order, request: PaymentRequest): AppThunk<Promise<void>> {
+  return queueChange(request.idempotencyKey, order, { kind: 'payment', request });
 }

@@ -21,10 +21,15 @@ const RETRYABLE_STATUSES = [401, 408, 429];
 function postChange(dispatch: AppDispatch, entry: OutboxEntry): Promise<Order> {
   const { orderId: id, change, queuedAt } = entry;
   const sentAt = new Date().toISOString();
+  const { createPayment, updateOrderStatus } = api.endpoints;
+  const options = { track: false };
+
+  if (change.kind === 'payment') {
+    const createPaymentRequest = { ...change.request, receivedAt: queuedAt, sentAt };
+    return dispatch(createPayment.initiate({ id, createPaymentRequest }, options)).unwrap();
+  }
   const updateOrderStatusRequest = { ...change.request, occurredAt: queuedAt, sentAt };
-  return dispatch(
-    api.endpoints.updateOrderStatus.initiate({ id, updateOrderStatusRequest }, { track: false }),
-  ).unwrap();
+  return dispatch(updateOrderStatus.initiate({ id, updateOrderStatusRequest }, options)).unwrap();
 }
 
 /** Returns the order with the change applied, whether by this request or by an earlier one. */

@@ -2,6 +2,8 @@ import { differenceInCalendarDays, differenceInMinutes, parseISO } from 'date-fn
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { t } from 'i18next';
 
+import { getRegion } from './locale';
+
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
 
@@ -41,7 +43,7 @@ export function isSameYear(firstDate: ShopDate, secondDate: ShopDate): boolean {
 
 /** Dates use the app's language with the conventions of the phone's region. */
 function getDateLocale(languageTag: string): string {
-  const region = languageTag.split('-').find((subtag) => /^[A-Z]{2}$/.test(subtag));
+  const region = getRegion(languageTag);
   return region ? `en-${region}` : 'en';
 }
 

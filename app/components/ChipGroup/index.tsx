@@ -16,7 +16,7 @@ export interface Option<Value> {
 
 interface ChipGroupProps<Value> {
   options: (Option<Value> & { count?: string })[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
   /** Wraps onto several lines instead of scrolling sideways. */
   isWrapping?: boolean;
@@ -30,7 +30,7 @@ export function ChipGroup<Value extends string>({
 }: ChipGroupProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const scrollViewRef = useRef<ScrollView>(null);
-  const chipOffsetsRef = useRef(new Map<Value, number>());
+  const chipOffsetsRef = useRef(new Map<Value | undefined, number>());
 
   useEffect(() => {
     const offset = chipOffsetsRef.current.get(value) ?? 0;

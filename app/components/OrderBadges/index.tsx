@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OrderStatus, PaymentState } from '@/api';
+import { getRefundDueMinor, type Order, type OrderStatus, type PaymentState } from '@/api';
 import type { Tone } from '@/config';
 import type { OrderSyncState } from '@/store';
 
@@ -26,8 +26,16 @@ export function StatusBadge({ status }: { status: OrderStatus }): ReactElement {
   return <Badge label={t(`orderStatus.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
-export function PaymentStateBadge({ paymentState }: { paymentState: PaymentState }): ReactElement {
+export function PaymentStateBadge({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
+  const { paymentState } = order;
+
+  if (getRefundDueMinor(order) > 0) {
+    return <Badge label={t('paymentStatus.refundDue')} tone="error" />;
+  }
+  if (order.payments.some((payment) => payment.refundedAt)) {
+    return <Badge label={t('paymentStatus.refunded')} tone="neutral" />;
+  }
   return (
     <Badge label={t(`paymentState.${paymentState}`)} tone={PAYMENT_STATE_TONES[paymentState]} />
   );

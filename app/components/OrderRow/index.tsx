@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Order } from '@/api';
+import { getDueMinor, getRefundDueMinor, type Order } from '@/api';
 import { spacing } from '@/config';
 import { selectOrderSyncState, useAppSelector, useFormatter } from '@/store';
 import { joinCaption } from '@/utils/text';
@@ -22,17 +22,23 @@ interface OrderRowProps {
   now: number;
   /** For lists that mix statuses. */
   showsStatus?: boolean;
+  /** Shows the amount still to collect or refund in place of the total. */
+  showsBalance?: boolean;
 }
 
 export const OrderRow = memo(function OrderRow({
   order,
   now,
   showsStatus,
+  showsBalance,
 }: OrderRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAge, formatMoney } = useFormatter();
   const syncState = useAppSelector((state) => selectOrderSyncState(state, order.id));
+  const amountMinor = showsBalance
+    ? getDueMinor(order) + getRefundDueMinor(order)
+    : order.totalMinor;
 
   return (
     <Card
@@ -52,11 +58,11 @@ export const OrderRow = memo(function OrderRow({
           t('orders.itemCount', { count: order.items.length }),
           formatAge(order.createdAt, now),
         )}
-        titleAccessory={<Text variant="bodyBold">{formatMoney(order.totalMinor)}</Text>}
+        titleAccessory={<Text variant="bodyBold">{formatMoney(amountMinor)}</Text>}
         captionAccessory={
           <Row gap="xs">
             {showsStatus && <StatusBadge status={order.status} />}
-            <PaymentStateBadge paymentState={order.paymentState} />
+            <PaymentStateBadge order={order} />
           </Row>
         }
       />

@@ -1,9 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { QueryState } from '@/api';
-import { spacing } from '@/config';
 import { createSearch } from '@/utils/search';
 
 import { Card } from '../Card';
@@ -11,7 +9,7 @@ import { DataList } from '../DataList';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { ListItem } from '../ListItem';
-import { SearchField } from '../SearchField';
+import { SearchSheetBody } from '../SearchSheetBody';
 
 export interface SelectOption {
   id: string;
@@ -40,10 +38,11 @@ export function OptionList({
   );
 
   return (
-    <View style={styles.container}>
-      <View style={styles.search}>
-        <SearchField placeholder={t('common.search')} value={searchText} onChange={setSearchText} />
-      </View>
+    <SearchSheetBody
+      placeholder={t('common.search')}
+      searchText={searchText}
+      onSearch={setSearchText}
+    >
       <DataList
         items={searchOptions?.(searchText)}
         query={query}
@@ -64,12 +63,6 @@ export function OptionList({
           />
         }
       />
-    </View>
+    </SearchSheetBody>
   );
 }
-
-const styles = StyleSheet.create({
-  // A fixed height keeps the search field still while the results change.
-  container: { height: 520, flexShrink: 1 },
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -8,6 +8,7 @@ import { joinCaption } from '@/utils/text';
 
 import { CountTiles } from './CountTiles';
 import { LatestOrders } from './LatestOrders';
+import { PaymentsCard } from './PaymentsCard';
 import { SalesCard } from './SalesCard';
 
 export function DashboardScreen(): ReactElement {
@@ -41,7 +42,10 @@ export function DashboardScreen(): ReactElement {
           {dashboard.productCount === 0 && dashboard.latestOrders.length === 0 ? (
             <FirstProductPrompt />
           ) : (
-            <LatestOrders orderIds={dashboard.latestOrders.map((order) => order.id)} now={now} />
+            <>
+              <PaymentsCard dashboard={dashboard} />
+              <LatestOrders orderIds={dashboard.latestOrders.map((order) => order.id)} now={now} />
+            </>
           )}
         </>
       ) : (

@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, useSubmitHandler, FormField, SheetBody } from '@/components';
+import { Button, ChipGroup, useSubmitHandler, FormField, SheetBody } from '@/components';
 import { limits } from '@/config';
-import type { TransitionRequest } from '@/store';
+import { type TransitionRequest, useAppSelector } from '@/store';
 import { createOptionalTextSchema } from '@/utils/fieldSchemas';
+
+import { selectRecentCouriers } from './recentCouriers';
 
 interface DispatchFormProps {
   onSubmit: (request: TransitionRequest) => Promise<void>;
@@ -15,6 +17,11 @@ interface DispatchFormProps {
 
 export function DispatchForm({ onSubmit }: DispatchFormProps): ReactElement {
   const { t } = useTranslation();
+  const courierOptions = useAppSelector(selectRecentCouriers).map((courier) => ({
+    value: courier,
+    label: courier,
+  }));
+
   const schema = z.object({
     courier: createOptionalTextSchema(limits.referenceLength),
     trackingRef: createOptionalTextSchema(limits.referenceLength),
@@ -44,6 +51,20 @@ export function DispatchForm({ onSubmit }: DispatchFormProps): ReactElement {
         label={t('order.dispatch.courier')}
         autoCapitalize="words"
       />
+      {courierOptions.length > 0 && (
+        <Controller
+          control={form.control}
+          name="courier"
+          render={({ field }) => (
+            <ChipGroup
+              isWrapping
+              options={courierOptions}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
       <FormField
         form={form}
         name="trackingRef"

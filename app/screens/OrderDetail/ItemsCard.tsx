@@ -1,12 +1,29 @@
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import type { Order } from '@/api';
-import { Card, Divider, ListItem, OrderTotals, ProductImage, Text } from '@/components';
-import { useFormatter } from '@/store';
+import { getOrderedPacks, type Order, type OrderItem } from '@/api';
+import { Badge, Card, Divider, ListItem, OrderTotals, ProductImage, Text } from '@/components';
+import { useCatalogue, useFormatter } from '@/store';
 import { joinCaption } from '@/utils/text';
 
 export function ItemsCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
   const { formatMoney, formatNumber, formatPackSize } = useFormatter();
+  const { findProduct } = useCatalogue();
+
+  function renderShortage({ productId }: OrderItem): ReactElement | null {
+    const product = order.status === 'Pending' ? findProduct(productId) : undefined;
+    if (!product || product.stockPacks >= getOrderedPacks(order, productId)) {
+      return null;
+    }
+    return (
+      <Badge
+        tone="error"
+        icon="alert-outline"
+        label={t('stock.available', { count: product.stockPacks })}
+      />
+    );
+  }
 
   return (
     <Card>
@@ -16,11 +33,12 @@ export function ItemsCard({ order }: { order: Order }): ReactElement {
           <ListItem
             leading={<ProductImage url={item.thumbnailUrl} size={40} />}
             title={item.nameSnapshot}
+            titleAccessory={<Text variant="bodyMedium">{formatMoney(item.lineMinor)}</Text>}
             caption={joinCaption(
               formatPackSize(item),
               `${formatNumber(item.qty)} × ${formatMoney(item.priceMinor)}`,
             )}
-            trailing={<Text variant="bodyMedium">{formatMoney(item.lineMinor)}</Text>}
+            captionAccessory={renderShortage(item)}
             lineCount={0}
           />
           <Divider />

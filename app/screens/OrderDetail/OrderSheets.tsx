@@ -41,7 +41,7 @@ export function OrderSheets({ order, openSheet, onClose }: OrderSheetsProps): Re
         <DispatchForm onSubmit={submitTransition} />
       </Sheet>
       <Sheet {...sheetProps} isVisible={openSheet === 'deliver'} title={t('order.deliver.title')}>
-        <DeliverForm onSubmit={submitTransition} />
+        <DeliverForm order={order} onSubmit={submitTransition} />
       </Sheet>
     </>
   );

@@ -10,6 +10,8 @@ import { CustomerCard } from './CustomerCard';
 import { ItemsCard } from './ItemsCard';
 import { OrderActions } from './OrderActions';
 import { type OrderSheetName, OrderSheets } from './OrderSheets';
+import { PaymentsCard } from './payments/PaymentsCard';
+import { ReceiptCard } from './ReceiptCard';
 import { SyncBanners } from './SyncBanners';
 import { TimelineCard } from './TimelineCard';
 
@@ -50,6 +52,8 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
         <TimelineCard order={order} now={now} />
         <CustomerCard order={order} />
         <ItemsCard order={order} />
+        <PaymentsCard order={order} now={now} />
+        {order.status !== 'Cancelled' && <ReceiptCard order={order} />}
       </ScrollScreen>
       <OrderSheets order={order} openSheet={openSheet} onClose={() => setOpenSheet(null)} />
     </>

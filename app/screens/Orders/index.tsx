@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { ORDER_STATUSES } from '@/api';
-import { ChipGroup, EmptyState, LargeHeader, OrderList, Screen } from '@/components';
+import { Button, ChipGroup, LargeHeader, Screen, SearchField } from '@/components';
 import type { TabScreenProps } from '@/navigation/types';
 import { selectOrderCounts, useAppSelector, useFormatter } from '@/store';
+
+import { AttentionBanner } from './AttentionBanner';
+import { SearchResults } from './SearchResults';
+import { StatusList } from './StatusList';
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const counts = useAppSelector(selectOrderCounts, shallowEqual);
+  const [searchText, setSearchText] = useState('');
+  const search = searchText.trim();
   const { status } = route.params;
 
   const statusOptions = ORDER_STATUSES.map((value) => ({
@@ -25,27 +31,35 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         <LargeHeader
           title={t('tabs.Orders')}
           caption={counts && t('orders.waitingCount', { count: counts.Pending })}
+          action={
+            <Button
+              shape="pill"
+              icon="plus"
+              label={t('orders.new')}
+              onPress={() => navigation.navigate('NewOrder')}
+            />
+          }
         />
       }
       toolbar={
-        <ChipGroup
-          options={statusOptions}
-          value={status}
-          onChange={(value) => navigation.setParams({ status: value })}
-        />
+        <>
+          <AttentionBanner />
+          <SearchField
+            placeholder={t('orders.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          {!search && (
+            <ChipGroup
+              options={statusOptions}
+              value={status}
+              onChange={(value) => navigation.setParams({ status: value })}
+            />
+          )}
+        </>
       }
     >
-      <OrderList
-        key={status}
-        filter={{ status }}
-        emptyState={
-          <EmptyState
-            illustration="receipt-text-outline"
-            title={t(`orders.empty.${status}.title`)}
-            message={t(`orders.empty.${status}.message`)}
-          />
-        }
-      />
+      {search ? <SearchResults search={search} /> : <StatusList key={status} status={status} />}
     </Screen>
   );
 }

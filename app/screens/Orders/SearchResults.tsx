@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+
+import { compareNewestFirst, type Order } from '@/api';
+import { EmptyState, OrderList } from '@/components';
+import { selectIsOffline, selectOrders, useAppSelector, useOrderList } from '@/store';
+import { createSearch } from '@/utils/search';
+
+const SEARCH_DELAY_MS = 200;
+
+function getSearchText(order: Order): string {
+  return `#${order.orderNo} ${order.customerName} ${order.customerPhone.replace(/[\s()-]/g, '')}`;
+}
+
+/** Searches all orders on the server, or the cached ones while it is unreachable. */
+export function SearchResults({ search }: { search: string }): ReactElement {
+  const { t } = useTranslation();
+  const [debouncedSearch] = useDebounce(search, SEARCH_DELAY_MS);
+  const { orders, query } = useOrderList({ search: debouncedSearch });
+  const offlineOrders = useAppSelector((state) =>
+    selectIsOffline(state) ? selectOrders(state) : undefined,
+  );
+
+  const offlineResults =
+    offlineOrders &&
+    createSearch([...offlineOrders.values()], getSearchText)(search).sort(compareNewestFirst);
+
+  return (
+    <OrderList
+      orders={orders ?? offlineResults}
+      query={query}
+      showsStatus
+      emptyState={
+        <EmptyState
+          illustration="magnify"
+          title={t('orders.noResults')}
+          message={t(orders ? 'orders.noResultsHint' : 'orders.noResultsOffline')}
+        />
+      }
+    />
+  );
+}
