@@ -8,8 +8,11 @@ import { attachLiveServer, type LiveServer } from './live';
 import { createAuthRouter } from './routes/auth';
 import { createDashboardRouter } from './routes/dashboard';
 import { createImagesRouter } from './routes/images';
+import { createManualOrdersRouter } from './routes/manualOrders';
 import { createNoticesRouter } from './routes/notices';
+import { createOrderPaymentsRouter } from './routes/orderPayments';
 import { createOrdersRouter } from './routes/orders';
+import { createPaymentHistoryRouter } from './routes/paymentHistory';
 import { createProductsRouter } from './routes/products';
 import { createShopRouter } from './routes/shop';
 import { createStockRouter } from './routes/stock';
@@ -34,6 +37,9 @@ export async function startFakeServer(state: FakeServerState): Promise<FakeServe
     .use(createImagesRouter(state))
     .use(createStockRouter(state))
     .use(createOrdersRouter(state))
+    .use(createOrderPaymentsRouter(state))
+    .use(createManualOrdersRouter(state))
+    .use(createPaymentHistoryRouter(state))
     .use(createDashboardRouter(state))
     .use(createNoticesRouter(state))
     .use(sendHttpError)

@@ -1,0 +1,15 @@
+import { getButton } from '../support/actions';
+import { captureDemoScreen } from './captureScreen';
+
+captureDemoScreen('payments', (page) => getButton(page, /Payments$/).click());
+
+captureDemoScreen('payments-dates-sheet', async (page) => {
+  await getButton(page, /Payments$/).click();
+  await getButton(page, 'Choose dates').click();
+});
+
+captureDemoScreen('payments-calendar-sheet', async (page) => {
+  await getButton(page, /Payments$/).click();
+  await getButton(page, 'Choose dates').click();
+  await getButton(page, /^From/).click();
+});
