@@ -71,6 +71,14 @@ impl TestApp {
         sqlx::raw_sql(sql).execute(&self.pool).await.unwrap();
     }
 
+    pub async fn assert_invariants(&self) {
+        let violations: Vec<String> = sqlx::query_scalar(include_str!("invariants.sql"))
+            .fetch_all(&self.pool)
+            .await
+            .unwrap();
+        assert!(violations.is_empty(), "{violations:#?}");
+    }
+
     /// Returns once a query on this database is waiting for a lock.
     pub async fn wait_for_blocked_query(&self) {
         let select_blocked = r#"

@@ -1,6 +1,7 @@
 //! Valid request bodies. A test overrides only the fields that it is about.
 
 use serde_json::{Value, json};
+use uuid::Uuid;
 
 use super::json::merge_json;
 
@@ -35,6 +36,17 @@ pub fn build_product_request(overrides: Value) -> Value {
         "stockPacks": 10,
         "lowStockThreshold": 3,
         "visible": true,
+    });
+    merge_json(defaults, overrides)
+}
+
+pub fn build_order_request(product_id: Uuid, overrides: Value) -> Value {
+    let defaults = json!({
+        "customerName": "Meera Nair",
+        "customerPhone": "+919000000142",
+        "deliveryAddress": "4 Lake View, Pune",
+        "deliveryFeeMinor": 0,
+        "items": [{"productId": product_id, "qty": 2}],
     });
     merge_json(defaults, overrides)
 }

@@ -4,6 +4,7 @@ mod database;
 mod factories;
 mod images;
 mod json;
+mod payments;
 mod polling;
 mod shop;
 mod socket;
