@@ -189,7 +189,7 @@ export type RegisterVendorApiArg = {
 };
 export type ListCustomersApiResponse = /** status 200 undefined */ CustomerList;
 export type ListCustomersApiArg = {
-  /** Part of a name or phone number. */
+  /** Part of a name or phone number, or the number of one of the customer's orders. */
   search?: string;
 };
 export type GetDashboardApiResponse = /** status 200 undefined */ Dashboard;

@@ -29,25 +29,40 @@ CREATE FUNCTION parse_order_no(search text) RETURNS bigint
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN substring(fold_text(search) FROM '^#?\s*([0-9]{1,18})$')::bigint;
 
--- LIKE patterns that must all match: one for a phone number, otherwise one for each word.
-CREATE FUNCTION build_search_patterns(search text) RETURNS SETOF text
+-- LIKE patterns, longest first: one for a phone number, otherwise one for each word.
+CREATE FUNCTION build_search_patterns(search text) RETURNS text[]
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 BEGIN
     IF fold_text(search) ~ '^[+(\s]*[0-9][-0-9().\s]*$' THEN
-        RETURN NEXT '%' || extract_phone_suffix(search) || '%';
-    ELSE
-        RETURN QUERY
-        SELECT '%' || regexp_replace(word, '[%_\\]', '\\\&', 'g') || '%'
-        FROM regexp_split_to_table(fold_text(search), '\s+') AS word;
+        RETURN ARRAY['%' || extract_phone_suffix(search) || '%'];
     END IF;
+
+    RETURN ARRAY(
+        SELECT '%' || regexp_replace(word, '[%_\\]', '\\\&', 'g') || '%'
+        FROM regexp_split_to_table(fold_text(search), '\s+') AS word
+        ORDER BY length(word) DESC
+    );
 END;
 $$;
+
+-- The second condition does not change the result. It repeats the longest pattern in a form that
+-- the trigram index supports, unless the pattern is too short to contain a trigram.
+CREATE FUNCTION matches_search(search_text text, search text) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN search_text LIKE ALL (build_search_patterns(search)) AND (
+    (build_search_patterns(search))[1] !~ '[[:alnum:]]{3}'
+    OR search_text LIKE (build_search_patterns(search))[1]
+);
 
 ALTER TABLE orders ADD search_text text NOT NULL GENERATED ALWAYS AS (
     fold_text(customer_name) || ' ' || extract_digits(customer_phone)
 ) STORED;
 
--- A search scans only this index, newest first. Unlike a trigram index, it also serves terms of
--- one or two characters and stops as soon as the page is full.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- Serves rare terms.
+CREATE INDEX orders_by_trigram ON orders USING gin (search_text gin_trgm_ops);
+
+-- Serves common and short terms: an index-only scan that stops as soon as the page is full.
 CREATE INDEX orders_for_search ON orders (shop_id, order_no)
 INCLUDE (balance_minor, id, status, search_text);

@@ -21,7 +21,7 @@ pub struct CustomerList {
 #[derive(Deserialize, IntoParams, Validate)]
 #[into_params(parameter_in = Query)]
 pub struct CustomerFilter {
-    /// Part of a name or phone number.
+    /// Part of a name or phone number, or the number of one of the customer's orders.
     #[serde(default, deserialize_with = "trim_optional_text")]
     #[validate(custom(function = validate_search))]
     pub search: Option<String>,

@@ -1,7 +1,8 @@
-use sqlx::PgPool;
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::model::Customer;
+use crate::orders::{OrderQuery, list_order_ids};
 
 const MAX_CUSTOMERS: i64 = 20;
 /// Only this many of the latest matching orders are grouped, which bounds a broad search.
@@ -9,37 +10,32 @@ const MAX_GROUPED_ORDERS: i64 = 500;
 
 /// Returns one customer for each phone number, most recent first.
 pub async fn list_customers(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     shop_id: Uuid,
-    search: &str,
+    search: Option<String>,
 ) -> sqlx::Result<Vec<Customer>> {
+    let mut order_query = OrderQuery::new(shop_id, MAX_GROUPED_ORDERS);
+    order_query.filter.search = search;
+    let order_ids = list_order_ids(connection, &order_query).await?;
+
     sqlx::query_as!(
         Customer,
         r#"
-        WITH matching_orders AS (
-            SELECT id
-            FROM orders
-            WHERE shop_id = $1 AND search_text LIKE ALL (ARRAY(SELECT build_search_patterns($2)))
-            ORDER BY order_no DESC
-            LIMIT $3
-        ),
-        latest_orders AS (
+        WITH latest_orders AS (
             SELECT DISTINCT ON (extract_phone_suffix(customer_phone))
                 order_no, customer_name, customer_phone, delivery_address
-            FROM matching_orders
-            JOIN orders USING (id)
+            FROM orders
+            WHERE id = ANY($1)
             ORDER BY extract_phone_suffix(customer_phone), order_no DESC
         )
         SELECT customer_name AS name, customer_phone AS phone, delivery_address
         FROM latest_orders
         ORDER BY order_no DESC
-        LIMIT $4
+        LIMIT $2
         "#,
-        shop_id,
-        search,
-        MAX_GROUPED_ORDERS,
+        &order_ids,
         MAX_CUSTOMERS,
     )
-    .fetch_all(pool)
+    .fetch_all(connection)
     .await
 }

@@ -6,7 +6,7 @@ use super::{model::Dashboard, queries};
 use crate::{
     auth::CurrentShop,
     error::ApiResult,
-    orders::{OrderFilter, list_orders},
+    orders::{OrderQuery, list_orders},
     payments::sum_balances,
     state::AppState,
     time::get_time_range,
@@ -34,14 +34,8 @@ async fn get_dashboard(
     let sales = queries::sum_sales(&mut connection, shop.id, &today).await?;
     let products = queries::count_products(&mut connection, shop.id).await?;
     let balances = sum_balances(&mut connection, shop.id).await?;
-    let latest_orders = list_orders(
-        &mut connection,
-        shop.id,
-        &OrderFilter::default(),
-        i64::MAX,
-        LATEST_ORDER_COUNT,
-    )
-    .await?;
+    let order_query = OrderQuery::new(shop.id, LATEST_ORDER_COUNT);
+    let latest_orders = list_orders(&mut connection, &order_query).await?;
 
     Ok(Json(Dashboard {
         date,

@@ -7,54 +7,59 @@ use super::{
     requests::{OrderBalance, OrderFilter},
 };
 
-/// Returns up to `row_limit` orders numbered below `before_order_no`, newest first.
-pub async fn list_orders(
-    connection: &mut PgConnection,
-    shop_id: Uuid,
-    filter: &OrderFilter,
-    before_order_no: i64,
-    row_limit: i64,
-) -> sqlx::Result<Vec<Order>> {
-    let query = OrderQuery {
-        shop_id,
-        filter,
-        before_order_no,
-        row_limit,
-    };
-    // One statement per index, because a prepared plan cannot choose one by its parameters.
-    let order_ids = if filter.search.is_some() {
-        select_by_search(connection, &query).await?
-    } else if filter.balance.is_some() {
-        select_by_balance(connection, &query).await?
-    } else if filter.status.is_some() {
-        select_by_status(connection, &query).await?
-    } else {
-        select_latest(connection, &query).await?
-    };
-    load_orders(connection, shop_id, &order_ids).await
+/// Selects up to `row_limit` orders numbered below `before_order_no`, newest first.
+pub struct OrderQuery {
+    pub shop_id: Uuid,
+    pub filter: OrderFilter,
+    pub before_order_no: i64,
+    pub row_limit: i64,
 }
 
-struct OrderQuery<'a> {
-    shop_id: Uuid,
-    filter: &'a OrderFilter,
-    before_order_no: i64,
-    row_limit: i64,
+impl OrderQuery {
+    pub fn new(shop_id: Uuid, row_limit: i64) -> Self {
+        Self {
+            shop_id,
+            filter: OrderFilter::default(),
+            before_order_no: i64::MAX,
+            row_limit,
+        }
+    }
+}
+
+pub async fn list_orders(
+    connection: &mut PgConnection,
+    query: &OrderQuery,
+) -> sqlx::Result<Vec<Order>> {
+    let order_ids = list_order_ids(connection, query).await?;
+    load_orders(connection, query.shop_id, &order_ids).await
+}
+
+pub async fn list_order_ids(
+    connection: &mut PgConnection,
+    query: &OrderQuery,
+) -> sqlx::Result<Vec<Uuid>> {
+    // One statement per index, because a cached plan cannot choose one by its parameters.
+    if query.filter.search.is_some() {
+        select_by_search(connection, query).await
+    } else if query.filter.balance.is_some() {
+        select_by_balance(connection, query).await
+    } else if query.filter.status.is_some() {
+        select_by_status(connection, query).await
+    } else {
+        select_latest(connection, query).await
+    }
 }
 
 async fn select_by_search(
     connection: &mut PgConnection,
-    query: &OrderQuery<'_>,
+    query: &OrderQuery,
 ) -> sqlx::Result<Vec<Uuid>> {
-    // As subqueries, the two functions run once instead of once a row.
     sqlx::query_scalar!(
         r#"
         SELECT id
         FROM orders
         WHERE shop_id = $1 AND order_no < $2
-            AND (
-                order_no = (SELECT parse_order_no($4))
-                OR search_text LIKE ALL (ARRAY(SELECT build_search_patterns($4)))
-            )
+            AND (order_no = parse_order_no($4) OR matches_search(search_text, $4))
             AND ($5::order_status IS NULL OR status = $5)
             AND ($6::boolean IS NULL OR (balance_minor <> 0 AND (balance_minor > 0) = $6))
         ORDER BY order_no DESC
@@ -67,13 +72,15 @@ async fn select_by_search(
         query.filter.status as _,
         query.filter.balance.map(OrderBalance::is_positive),
     )
+    // The best index depends on the search term, so the plan must not be cached.
+    .persistent(false)
     .fetch_all(connection)
     .await
 }
 
 async fn select_by_balance(
     connection: &mut PgConnection,
-    query: &OrderQuery<'_>,
+    query: &OrderQuery,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         r#"
@@ -97,7 +104,7 @@ async fn select_by_balance(
 
 async fn select_by_status(
     connection: &mut PgConnection,
-    query: &OrderQuery<'_>,
+    query: &OrderQuery,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         r#"
@@ -118,7 +125,7 @@ async fn select_by_status(
 
 async fn select_latest(
     connection: &mut PgConnection,
-    query: &OrderQuery<'_>,
+    query: &OrderQuery,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         r#"

@@ -9,9 +9,8 @@ mod requests;
 mod routes;
 mod transition;
 
-pub use listing::list_orders;
+pub use listing::{OrderQuery, list_order_ids, list_orders};
 pub use loading::get_order;
 pub use model::{Order, OrderStatus, RecordSource};
 pub use queries::lock_order;
-pub use requests::OrderFilter;
 pub use routes::build_routes;

@@ -4,7 +4,8 @@ use uuid::Uuid;
 
 use super::{
     creation::insert_order,
-    listing, loading,
+    listing::{self, OrderQuery},
+    loading,
     model::{Order, OrderCounts, OrderPage},
     queries,
     requests::{CreateOrderRequest, OrderFilter, UpdateOrderStatusRequest},
@@ -42,11 +43,14 @@ async fn list_orders(
     ValidatedQuery(filter): ValidatedQuery<OrderFilter>,
     ValidatedQuery(page): ValidatedQuery<PageQuery>,
 ) -> ApiResult<Json<OrderPage>> {
-    let cursor = page.parse_cursor()?.unwrap_or(i64::MAX);
-    let row_limit = page.get_row_limit();
+    let query = OrderQuery {
+        shop_id: shop.id,
+        filter,
+        before_order_no: page.parse_cursor()?.unwrap_or(i64::MAX),
+        row_limit: page.get_row_limit(),
+    };
     let mut connection = state.pool.acquire().await?;
-    let mut items =
-        listing::list_orders(&mut connection, shop.id, &filter, cursor, row_limit).await?;
+    let mut items = listing::list_orders(&mut connection, &query).await?;
     let next_cursor = page.truncate_rows(&mut items, |order| order.order_no);
     Ok(Json(OrderPage { items, next_cursor }))
 }

@@ -19,7 +19,12 @@ async fn payment_state_follows_the_paid_total() {
 #[tokio::test]
 async fn order_lists_its_payment() {
     let (shop, order_id) = TestShop::spawn_with_order().await;
-    let request = json!({"amountMinor": 500, "method": "card", "reference": "POS 17", "idempotencyKey": "key"});
+    let request = json!({
+        "amountMinor": 500,
+        "method": "card",
+        "reference": "POS 17",
+        "idempotencyKey": "key",
+    });
 
     shop.create_payment(order_id, request.clone()).await;
 
