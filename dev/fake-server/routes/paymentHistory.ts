@@ -17,8 +17,8 @@ function listPayments(
   { from, to, method }: ListPaymentsApiArg,
 ): PaymentListItem[] {
   return state.orders
-    .flatMap(({ payments, orderNo, customerName, status: orderStatus }) =>
-      payments.map((payment) => ({ ...payment, orderNo, customerName, orderStatus })),
+    .flatMap(({ id: orderId, payments, orderNo, customerName, status: orderStatus }) =>
+      payments.map((payment) => ({ ...payment, orderId, orderNo, customerName, orderStatus })),
     )
     .filter((payment) => !method || payment.method === method)
     .filter((payment) => {
