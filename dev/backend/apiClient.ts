@@ -2,6 +2,7 @@ import { openAsBlob } from 'node:fs';
 
 import type {
   AuthSession,
+  CreatePaymentRequest,
   CreateProductRequest,
   CreateStockChangeRequest,
   Credentials,
@@ -13,6 +14,7 @@ import type {
   Shop,
   UpdateOrderStatusRequest,
   UpdateProductRequest,
+  VoidPaymentRequest,
 } from '@/api/generated';
 
 /** Calls the server's API from Node as one vendor. Any status but 2xx rejects. */
@@ -63,6 +65,18 @@ export class ApiClient {
 
   updateOrderStatus(orderId: string, request: UpdateOrderStatusRequest): Promise<Order> {
     return this.sendRequest('POST', `/orders/${orderId}/status`, request);
+  }
+
+  createPayment(orderId: string, request: CreatePaymentRequest): Promise<Order> {
+    return this.sendRequest('POST', `/orders/${orderId}/payments`, request);
+  }
+
+  voidPayment(paymentId: string, request: VoidPaymentRequest): Promise<Order> {
+    return this.sendRequest('POST', `/payments/${paymentId}/void`, request);
+  }
+
+  refundPayment(paymentId: string): Promise<Order> {
+    return this.sendRequest('POST', `/payments/${paymentId}/refund`);
   }
 
   listNotices(): Promise<NoticePage> {

@@ -2,6 +2,8 @@ import { tz } from '@date-fns/tz';
 import { SimpleFaker } from '@faker-js/faker';
 import { addHours, addMinutes, isWeekend, max, startOfDay, subDays, subHours } from 'date-fns';
 
+import type { PaymentMethod } from '@/api/generated';
+
 import { CATALOGUE, PRODUCT_KEYS } from './catalogue';
 import { CUSTOMERS } from './customers';
 import { DEMO_SHOP } from './shop';
@@ -19,6 +21,12 @@ const CANCEL_REASONS = [
   'Customer changed their mind',
   'Outside the delivery area',
   'Ordered twice',
+];
+const WEIGHTED_PAYMENT_METHODS: { value: PaymentMethod; weight: number }[] = [
+  { value: 'cashOnDelivery', weight: 9 },
+  { value: 'wallet', weight: 7 },
+  { value: 'card', weight: 3 },
+  { value: 'bankTransfer', weight: 2 },
 ];
 const WEIGHTED_PRODUCT_KEYS = PRODUCT_KEYS.map((key) => ({
   value: key,
@@ -54,12 +62,19 @@ function planTransitions(
 function planOrder(random: SimpleFaker, deliveryWindow: { from: Date; to: Date }): PlannedOrder {
   const deliveredAt = random.date.between(deliveryWindow);
   const createdAt = subHours(deliveredAt, random.number.float({ min: 22, max: 26 }));
-  return {
+  const order = {
     customer: random.helpers.objectValue(CUSTOMERS),
     quantities: pickQuantities(random),
     createdAt,
     transitions: planTransitions(random, createdAt, deliveredAt),
   };
+  if (order.transitions[0]?.status === 'Cancelled') {
+    return order;
+  }
+  const method = random.helpers.weightedArrayElement(WEIGHTED_PAYMENT_METHODS);
+  return method === 'cashOnDelivery'
+    ? { ...order, manualPayments: [{ method }] }
+    : { ...order, prepayment: { method } };
 }
 
 /** Plans three months of Delivered and Cancelled orders. The same `now` gives the same plan. */

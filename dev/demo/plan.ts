@@ -2,6 +2,7 @@ import { compareAsc, min } from 'date-fns';
 
 import { CATALOGUE, PRODUCT_KEYS, type ProductKey } from './catalogue';
 import { planClosedOrders } from './closedOrders';
+import { planExceptionalOrders } from './exceptionalOrders';
 import { planOpenOrders } from './openOrders';
 import type { PlannedBatch, PlannedOrder, Quantities } from './types';
 
@@ -58,9 +59,11 @@ function planStockChanges(batches: PlannedBatch[], productKey: ProductKey): numb
 }
 
 export function planDemoShop(now: Date): DemoPlan {
-  const orders = [...planClosedOrders(now), ...planOpenOrders(now)].sort((left, right) =>
-    compareAsc(left.createdAt, right.createdAt),
-  );
+  const orders = [
+    ...planClosedOrders(now),
+    ...planExceptionalOrders(now),
+    ...planOpenOrders(now),
+  ].sort((left, right) => compareAsc(left.createdAt, right.createdAt));
   const batches = splitIntoBatches(orders);
   const stockEntries = PRODUCT_KEYS.map((key) => [key, planStockChanges(batches, key)]);
   return { openingStock: Object.fromEntries(stockEntries) as DemoPlan['openingStock'], batches };

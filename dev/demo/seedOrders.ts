@@ -1,7 +1,8 @@
-import { type InsertedOrder, insertOrder } from '../storefront/contract';
+import { insertOrder } from '../storefront/contract';
 import type { ProductKey } from './catalogue';
+import { refundPayments, seedManualPayments, seedPrepayment } from './seedPayments';
 import { DELIVERY_FEE_MINOR } from './shop';
-import type { PlannedOrder, PlannedTransition, SeedContext } from './types';
+import type { PlacedOrder, PlannedOrder, PlannedTransition, SeedContext } from './types';
 
 async function applyTransitions(
   { api }: SeedContext,
@@ -16,8 +17,8 @@ async function applyTransitions(
   }
 }
 
-function placeOrder(context: SeedContext, order: PlannedOrder): Promise<InsertedOrder> {
-  return insertOrder(context.database, {
+async function placeOrder(context: SeedContext, order: PlannedOrder): Promise<PlacedOrder> {
+  const insertedOrder = await insertOrder(context.database, {
     ...order,
     shopId: context.shopId,
     deliveryFeeMinor: DELIVERY_FEE_MINOR,
@@ -26,18 +27,26 @@ function placeOrder(context: SeedContext, order: PlannedOrder): Promise<Inserted
       qty,
     })),
   });
+  return { ...order, ...insertedOrder };
+}
+
+async function completeOrder(context: SeedContext, order: PlacedOrder): Promise<void> {
+  await applyTransitions(context, order.id, order.transitions.slice(1));
+  await seedManualPayments(context, order);
+  if (order.isRefunded) {
+    await refundPayments(context, order);
+  }
 }
 
 export async function seedOrders(context: SeedContext, orders: PlannedOrder[]): Promise<void> {
-  // Order numbers and stock balances must follow the orders' times. Only the insertion and the
-  // first transition affect them, so the remaining requests can run concurrently.
-  const placedOrders: (PlannedOrder & InsertedOrder)[] = [];
+  // Order numbers and stock balances must follow the orders' times. Nothing after an order's first
+  // transition affects them, so the remaining requests run concurrently.
+  const placedOrders: PlacedOrder[] = [];
   for (const plannedOrder of orders) {
-    const order = { ...plannedOrder, ...(await placeOrder(context, plannedOrder)) };
+    const order = await placeOrder(context, plannedOrder);
+    await seedPrepayment(context, order);
     await applyTransitions(context, order.id, order.transitions.slice(0, 1));
     placedOrders.push(order);
   }
-  await Promise.all(
-    placedOrders.map((order) => applyTransitions(context, order.id, order.transitions.slice(1))),
-  );
+  await Promise.all(placedOrders.map((order) => completeOrder(context, order)));
 }

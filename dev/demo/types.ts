@@ -1,9 +1,14 @@
 import type { Client } from 'pg';
 
-import type { CreateStockChangeRequest, Product, UpdateOrderStatusRequest } from '@/api/generated';
+import type {
+  CreateStockChangeRequest,
+  PaymentMethod,
+  Product,
+  UpdateOrderStatusRequest,
+} from '@/api/generated';
 
 import type { ApiClient } from '../backend/apiClient';
-import type { Customer } from '../storefront/contract';
+import type { Customer, InsertedOrder } from '../storefront/contract';
 import type { ProductKey } from './catalogue';
 
 export type Quantities = Partial<Record<ProductKey, number>>;
@@ -12,13 +17,27 @@ export interface PlannedTransition extends Omit<UpdateOrderStatusRequest, 'occur
   occurredAt: Date;
 }
 
+export interface PlannedPayment {
+  method: PaymentMethod;
+  /** Defaults to the order's total. */
+  amountMinor?: number;
+  reference?: string;
+}
+
 export interface PlannedOrder {
   customer: Customer;
   quantities: Quantities;
   note?: string;
   createdAt: Date;
   transitions: PlannedTransition[];
+  /** Paid on the storefront when the order is placed. */
+  prepayment?: PlannedPayment;
+  /** Recorded by the vendor at the order's last transition. */
+  manualPayments?: (PlannedPayment & { voidReason?: string })[];
+  isRefunded?: boolean;
 }
+
+export type PlacedOrder = PlannedOrder & InsertedOrder;
 
 /** A supplier delivery, and the orders up to the next one. */
 export interface PlannedBatch {

@@ -1,5 +1,7 @@
 import type { Client, QueryResultRow } from 'pg';
 
+import type { PaymentMethod } from '@/api/generated';
+
 export interface Customer {
   name: string;
   phone: string;
@@ -20,6 +22,22 @@ export interface InsertedOrder {
   id: string;
   orderNo: number;
   totalMinor: number;
+}
+
+export interface StorefrontPayment {
+  shopId: string;
+  orderId: string;
+  amountMinor: number;
+  method: PaymentMethod;
+  reference?: string;
+  /** Set only when seeding history; a storefront leaves it to the database. */
+  receivedAt?: Date;
+}
+
+interface UnpaidOrder {
+  id: string;
+  orderNo: number;
+  dueMinor: number;
 }
 
 async function insertRow<Row extends QueryResultRow>(
@@ -52,6 +70,41 @@ export function insertOrder(database: Client, order: StorefrontOrder): Promise<I
       order.createdAt,
     ],
   );
+}
+
+export function insertPayment(
+  database: Client,
+  payment: StorefrontPayment,
+): Promise<{ id: string }> {
+  return insertRow(
+    database,
+    `INSERT INTO payments (shop_id, order_id, amount_minor, method, reference, received_at)
+     VALUES ($1, $2, $3, $4, $5, coalesce($6, now()))
+     RETURNING id`,
+    [
+      payment.shopId,
+      payment.orderId,
+      payment.amountMinor,
+      payment.method,
+      payment.reference,
+      payment.receivedAt,
+    ],
+  );
+}
+
+export async function findNewestUnpaidOrder(
+  database: Client,
+  shopId: string,
+): Promise<UnpaidOrder | undefined> {
+  const { rows } = await database.query<UnpaidOrder>(
+    `SELECT id, order_no::integer AS "orderNo", (total_minor - paid_minor)::float8 AS "dueMinor"
+     FROM orders
+     WHERE shop_id = $1 AND status <> 'Cancelled' AND paid_minor < total_minor
+     ORDER BY order_no DESC
+     LIMIT 1`,
+    [shopId],
+  );
+  return rows[0];
 }
 
 export async function listAvailableProductIds(database: Client, shopId: string): Promise<string[]> {

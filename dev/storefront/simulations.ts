@@ -3,7 +3,12 @@ import type { Client } from 'pg';
 
 import { CUSTOMERS } from '../demo/customers';
 import { DELIVERY_FEE_MINOR } from '../demo/shop';
-import { insertOrder, listAvailableProductIds } from './contract';
+import {
+  findNewestUnpaidOrder,
+  insertOrder,
+  insertPayment,
+  listAvailableProductIds,
+} from './contract';
 
 /** Acts as a random customer of the shop, and returns a line that describes the result. */
 type Simulation = (database: Client, shopId: string) => Promise<string>;
@@ -25,4 +30,22 @@ async function simulateOrder(database: Client, shopId: string): Promise<string> 
   return `${customer.name} placed order #${order.orderNo}.`;
 }
 
-export const SIMULATIONS = new Map<string, Simulation>([['order', simulateOrder]]);
+async function simulatePayment(database: Client, shopId: string): Promise<string> {
+  const order = await findNewestUnpaidOrder(database, shopId);
+  if (!order) {
+    throw new Error(`shop ${shopId} has no unpaid order`);
+  }
+  await insertPayment(database, {
+    shopId,
+    orderId: order.id,
+    amountMinor: order.dueMinor,
+    method: random.helpers.arrayElement(['bankTransfer', 'card', 'wallet']),
+    reference: random.string.numeric(12),
+  });
+  return `The balance of order #${order.orderNo} was paid.`;
+}
+
+export const SIMULATIONS = new Map<string, Simulation>([
+  ['order', simulateOrder],
+  ['payment', simulatePayment],
+]);
