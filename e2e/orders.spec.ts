@@ -1,4 +1,6 @@
 import {
+  deliverOrder,
+  dispatchOrder,
   fillFields,
   getButton,
   getText,
@@ -116,10 +118,8 @@ test('an order that is confirmed, dispatched and delivered counts in today’s s
   await openNewestOrder(page, 'Pending');
 
   await getButton(page, 'Confirm order').click();
-  await getButton(page, 'Dispatch order').click();
-  await getButton(page, 'Mark dispatched').click();
-  await getButton(page, 'Mark delivered').click();
-  await getButton(page, 'Yes, it’s delivered').click();
+  await dispatchOrder(page);
+  await deliverOrder(page);
 
   await goBack(page);
   await openTab(page, 'Dashboard');
@@ -136,4 +136,14 @@ test('a double tap on the action button makes one transition', async ({ page, sh
   await goBack(page);
   await openOrders(page, 'Confirmed');
   await expect(getButton(page, /Meera Nair/)).toBeVisible();
+});
+
+test('a search by part of the phone number finds a delivered order', async ({ page, shop }) => {
+  await shop.placeOrder(await shop.createProduct(), 2, ['Confirmed', 'Dispatched', 'Delivered']);
+  await signIn(page, shop.credentials);
+  await openTab(page, 'Orders');
+
+  await page.getByRole('searchbox').fill('90000 00142');
+
+  await expect(getButton(page, /Meera Nair/)).toContainText('Delivered');
 });

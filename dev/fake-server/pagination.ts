@@ -7,8 +7,12 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-export function getPage<Item>(items: Item[], query: Request['query']): Page<Item> {
+export function getPage<Item>(
+  items: Item[],
+  query: Request['query'],
+  pageSize: number = DEFAULT_PAGE_SIZE,
+): Page<Item> {
   const start = Number(query.cursor ?? 0);
-  const end = start + Number(query.limit ?? DEFAULT_PAGE_SIZE);
+  const end = start + pageSize;
   return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
 }

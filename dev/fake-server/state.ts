@@ -11,4 +11,6 @@ export interface FakeServerState {
   stockChanges: StockChange[];
   orders: Order[];
   notices: Notice[];
+  /** Lets a paging test work with a few records. */
+  pageSize?: number;
 }

@@ -5,6 +5,7 @@ import type {
   Order,
   OrderItem,
   OrderStatus,
+  Payment,
   Product,
   Shop,
   StockChange,
@@ -99,15 +100,47 @@ export function buildOrderItem(product: Product = buildProduct(), qty = 2): Orde
   };
 }
 
+export function buildPayment(overrides: Partial<Payment> = {}): Payment {
+  return {
+    id: randomUUID(),
+    orderId: randomUUID(),
+    amountMinor: 1000_00,
+    method: 'cashOnDelivery',
+    reference: null,
+    source: 'manual',
+    receivedAt: CREATED_AT,
+    voidedAt: null,
+    voidReason: null,
+    refundedAt: null,
+    idempotencyKey: null,
+    ...overrides,
+  };
+}
+
+export function getPaymentTotals(
+  totalMinor: number,
+  payments: Payment[],
+): Pick<Order, 'paidMinor' | 'paymentState'> {
+  const paidMinor = payments
+    .filter((payment) => !payment.voidedAt && !payment.refundedAt)
+    .reduce((sum, payment) => sum + payment.amountMinor, 0);
+  if (paidMinor === 0) {
+    return { paidMinor, paymentState: 'Unpaid' };
+  }
+  return { paidMinor, paymentState: paidMinor < totalMinor ? 'Partial' : 'Paid' };
+}
+
 /** By default, Meera Nair's Pending order #1048 of 2 × Roasted Almonds for ₹2,400.00. */
 export function buildOrder(overrides: Partial<Order> = {}): Order {
   const {
     status = 'Pending',
     items = [buildOrderItem()],
     deliveryFeeMinor = 0,
+    payments = [],
     createdAt = CREATED_AT,
   } = overrides;
   const subtotalMinor = items.reduce((sum, item) => sum + item.lineMinor, 0);
+  const totalMinor = subtotalMinor + deliveryFeeMinor;
   return {
     id: randomUUID(),
     orderNo: 1048,
@@ -120,9 +153,9 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     items,
     subtotalMinor,
     deliveryFeeMinor,
-    totalMinor: subtotalMinor + deliveryFeeMinor,
-    paidMinor: 0,
-    paymentState: 'Unpaid',
+    totalMinor,
+    payments,
+    ...getPaymentTotals(totalMinor, payments),
     courier: null,
     trackingRef: null,
     cancelReason: null,

@@ -20,3 +20,9 @@ export async function renderOrderDetail(
   await pressButton(new RegExp(`#${order.orderNo}`));
   return app;
 }
+
+export async function renderOrders(options?: RenderOptions): Promise<RenderedApp> {
+  const app = await renderApp(options);
+  await openTab('Orders');
+  return app;
+}

@@ -41,3 +41,37 @@ captureDemoScreen('orders-queued', async (page) => {
   await goBack(page);
   await openOrders(page, 'Confirmed');
 });
+
+captureDemoScreen('orders-search', async (page) => {
+  await openTab(page, 'Orders');
+  await page.getByRole('searchbox').fill('Meera');
+  await getText(page, 'Delivered').first().waitFor();
+});
+
+captureDemoScreen('order-payments', async (page) => {
+  await openNewestOrder(page, 'Pending');
+  await getButton(page, 'Share receipt').scrollIntoViewIfNeeded();
+});
+
+captureDemoScreen('order-payment-sheet', async (page) => {
+  await openNewestOrder(page, 'Pending');
+  await getButton(page, 'Record payment').click();
+});
+
+captureDemoScreen('order-deliver-payment-sheet', async (page) => {
+  await openNewestOrder(page, 'Dispatched');
+  await getButton(page, 'Mark delivered').click();
+  await page.getByRole('switch').click();
+});
+
+captureDemoScreen('order-refund-sheet', async (page) => {
+  await openNewestOrder(page, 'Cancelled');
+  await getButton(page, 'Mark refunded').click();
+});
+
+captureDemoScreen('order-void-sheet', async (page) => {
+  await openTab(page, 'Orders');
+  await page.getByRole('searchbox').fill('Lotus');
+  await getButton(page, /Delivered Partial/).click();
+  await getButton(page, 'Void').click();
+});

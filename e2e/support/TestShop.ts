@@ -4,7 +4,7 @@ import type { CreateProductRequest, Credentials, OrderStatus, Product } from '@/
 
 import type { ApiClient } from '../../dev/backend/apiClient';
 import { CUSTOMERS } from '../../dev/demo/customers';
-import { type InsertedOrder, insertOrder } from '../../dev/storefront/contract';
+import { type InsertedOrder, insertOrder, insertPayment } from '../../dev/storefront/contract';
 
 /** Arranges one test's shop without the UI. */
 export class TestShop {
@@ -44,6 +44,16 @@ export class TestShop {
       await this.api.updateOrderStatus(order.id, { status });
     }
     return order;
+  }
+
+  /** Inserts a card payment as the storefront would. */
+  async payOrder(order: InsertedOrder, amountMinor: number = order.totalMinor): Promise<void> {
+    await insertPayment(this.database, {
+      shopId: this.id,
+      orderId: order.id,
+      amountMinor,
+      method: 'card',
+    });
   }
 
   async revokeSessions(): Promise<void> {

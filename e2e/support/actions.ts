@@ -70,6 +70,26 @@ export async function openNewestOrder(page: Page, status: OrderStatus): Promise<
   await getButton(page, /#\d+/).first().click();
 }
 
+export async function openOrder(page: Page, orderNo: number): Promise<void> {
+  await page.getByRole('button', { name: `#${orderNo}` }).click();
+}
+
+export async function dispatchOrder(page: Page): Promise<void> {
+  await getButton(page, 'Dispatch order').click();
+  await getButton(page, 'Mark dispatched').click();
+}
+
+export async function deliverOrder(page: Page): Promise<void> {
+  await getButton(page, 'Mark delivered').click();
+  await getButton(page, 'Yes, it’s delivered').click();
+}
+
+export async function recordPayment(page: Page, amount: string): Promise<void> {
+  await getButton(page, 'Record payment').click();
+  await fillFields(page, { Amount: amount });
+  await getButton(page, 'Save payment').click();
+}
+
 export async function openProduct(page: Page, name: string): Promise<void> {
   await openTab(page, 'Products');
   await page.getByRole('button', { name }).click();

@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildOrder, fillFields, pressButton, renderOrderDetail } from '../../../dev/testing';
+import {
+  buildNewOrderNotice,
+  buildOrder,
+  fillFields,
+  pressButton,
+  renderOrderDetail,
+} from '../../../dev/testing';
 
 const STOCK_ERROR = {
   code: 'insufficientStock',
@@ -98,4 +104,45 @@ it.each(['Delivered', 'Cancelled'] as const)('offers no transition from %s', asy
   expect(
     screen.queryByRole('button', { name: /Cancel|Confirm|Dispatch|Mark/ }),
   ).not.toBeOnTheScreen();
+});
+
+it('cancels with a common reason', async () => {
+  const { server } = await renderOrderDetail();
+  await pressButton('Cancel');
+
+  await pressButton('Too far to deliver');
+  await pressButton('Cancel order');
+
+  await waitFor(() =>
+    expect(server.state.orders).toMatchObject([{ cancelReason: 'Too far to deliver' }]),
+  );
+});
+
+it('fills in a recent courier', async () => {
+  const order = buildOrder({ status: 'Confirmed' });
+  const earlierOrder = buildOrder({ orderNo: 1001, status: 'Delivered', courier: 'Swift Parcel' });
+  await renderOrderDetail(order, { orders: [order, earlierOrder] });
+  await pressButton('Dispatch order');
+
+  await pressButton('Swift Parcel');
+
+  expect(screen.getByLabelText('Courier (optional)')).toHaveDisplayValue('Swift Parcel');
+});
+
+it('confirms only the order whose toast was tapped while another was open', async () => {
+  const openOrder = buildOrder({ orderNo: 41 });
+  const newOrder = buildOrder({ orderNo: 42 });
+  const notice = buildNewOrderNotice(newOrder);
+  const { server } = await renderOrderDetail(openOrder);
+  server.state.orders.push(newOrder);
+  server.state.notices.push(notice);
+  server.live.publishEvent({ type: 'notice', id: notice.id });
+
+  await pressButton('Open');
+  await screen.findByRole('heading', { name: 'Order #42' });
+  await pressButton('Confirm order');
+
+  await waitFor(() =>
+    expect(server.state.orders).toMatchObject([{ status: 'Pending' }, { status: 'Confirmed' }]),
+  );
 });

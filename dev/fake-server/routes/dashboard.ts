@@ -3,12 +3,13 @@ import { Router } from 'express';
 import type { Dashboard } from '@/api/generated';
 
 import type { FakeServerState } from '../state';
-import { listNewestOrders } from './orders';
+import { getDueMinor, listNewestOrders } from './orders';
 
 /** Counts every Delivered order as today's: calendar arithmetic belongs to the real server. */
 function getDashboard(state: FakeServerState): Dashboard {
   const products = state.products.filter((product) => !product.archived);
   const deliveredOrders = state.orders.filter((order) => order.status === 'Delivered');
+  const dueAmounts = state.orders.map(getDueMinor).filter((dueMinor) => dueMinor > 0);
   return {
     date: '2026-06-01',
     todayRevenueMinor: deliveredOrders.reduce((sum, order) => sum + order.totalMinor, 0),
@@ -17,6 +18,8 @@ function getDashboard(state: FakeServerState): Dashboard {
     lowStockCount: products.filter((product) => product.stockPacks <= product.lowStockThreshold)
       .length,
     latestOrders: listNewestOrders(state).slice(0, 5),
+    outstandingMinor: dueAmounts.reduce((sum, dueMinor) => sum + dueMinor, 0),
+    outstandingOrderCount: dueAmounts.length,
   };
 }
 

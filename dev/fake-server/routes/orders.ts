@@ -1,6 +1,11 @@
 import { Router } from 'express';
 
-import type { Order, OrderCounts, UpdateOrderStatusRequest } from '@/api/generated';
+import type {
+  ListOrdersApiArg,
+  Order,
+  OrderCounts,
+  UpdateOrderStatusRequest,
+} from '@/api/generated';
 
 import { findById, HttpError } from '../errors';
 import { getPage } from '../pagination';
@@ -8,6 +13,23 @@ import type { FakeServerState } from '../state';
 
 export function listNewestOrders(state: FakeServerState): Order[] {
   return [...state.orders].sort((left, right) => right.orderNo - left.orderNo);
+}
+
+export function getDueMinor(order: Order): number {
+  return order.status === 'Cancelled' ? 0 : order.totalMinor - order.paidMinor;
+}
+
+export function getRefundDueMinor(order: Order): number {
+  return order.status === 'Cancelled' ? order.paidMinor : 0;
+}
+
+function matchesFilter(order: Order, { status, search, balance }: ListOrdersApiArg): boolean {
+  const balances = { due: getDueMinor(order), refundDue: getRefundDueMinor(order) };
+  return (
+    (!status || order.status === status) &&
+    (!search || `${order.orderNo} ${order.customerName}`.includes(search)) &&
+    (!balance || balances[balance] > 0)
+  );
 }
 
 function countOrders(orders: Order[]): OrderCounts {
@@ -35,9 +57,8 @@ function transitionOrder(order: Order, request: UpdateOrderStatusRequest): void 
 export function createOrdersRouter(state: FakeServerState): Router {
   return Router()
     .get('/orders', (request, response) => {
-      const { status } = request.query;
-      const orders = listNewestOrders(state).filter((order) => !status || order.status === status);
-      response.json(getPage(orders, request.query));
+      const orders = listNewestOrders(state).filter((order) => matchesFilter(order, request.query));
+      response.json(getPage(orders, request.query, state.pageSize));
     })
     .get('/orders/counts', (_request, response) => response.json(countOrders(state.orders)))
     .get('/orders/:id', (request, response) => {
