@@ -164,6 +164,25 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.createStockChangeRequest,
       }),
     }),
+    getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        params: {
+          period: queryArg.period,
+          date: queryArg.date,
+        },
+      }),
+    }),
+    exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/export`,
+        params: {
+          period: queryArg.period,
+          date: queryArg.date,
+          kind: queryArg.kind,
+        },
+      }),
+    }),
     getShop: build.query<GetShopApiResponse, GetShopApiArg>({
       query: () => ({ url: `/shop` }),
     }),
@@ -308,6 +327,19 @@ export type CreateStockChangeApiArg = {
   id: string;
   createStockChangeRequest: CreateStockChangeRequest;
 };
+export type GetReportApiResponse = /** status 200 undefined */ Report;
+export type GetReportApiArg = {
+  period: ReportPeriod;
+  /** Any date of the period, in the shop's time zone. Defaults to today. */
+  date?: string;
+};
+export type ExportReportApiResponse = /** status 200 undefined */ ReportExport;
+export type ExportReportApiArg = {
+  period: ReportPeriod;
+  /** Any date of the period, in the shop's time zone. Defaults to today. */
+  date?: string;
+  kind: 'orders' | 'payments';
+};
 export type GetShopApiResponse = /** status 200 undefined */ Shop;
 export type GetShopApiArg = void;
 export type SaveShopApiResponse = /** status 200 undefined */ Shop;
@@ -380,6 +412,12 @@ export type Customer = {
 export type CustomerList = {
   items: Customer[];
 };
+export type RevenueBucket = {
+  startsAt: string;
+  date: string;
+  revenueMinor: number;
+  orderCount: number;
+};
 export type OrderStatus = 'Pending' | 'Confirmed' | 'Dispatched' | 'Delivered' | 'Cancelled';
 export type RecordSource = 'storefront' | 'manual';
 export type PackUnit = 'g' | 'kg' | 'piece';
@@ -451,6 +489,8 @@ export type Dashboard = {
   /** Unpaid balance of all orders that are not Cancelled. */
   outstandingMinor: number;
   outstandingOrderCount: number;
+  /** The last seven days, ending with today. */
+  revenueBuckets: RevenueBucket[];
   latestOrders: Order[];
 };
 export type LiveEvent =
@@ -653,6 +693,48 @@ export type CreateStockChangeRequest = {
   packs: number;
   note?: string | null;
   idempotencyKey?: string | null;
+};
+export type SalesTotals = {
+  revenueMinor: number;
+  orderCount: number;
+  /** Rounded half up. */
+  averageOrderValueMinor: number | null;
+};
+export type ReportPeriod = 'day' | 'week' | 'month';
+export type TopProduct = {
+  productId: string;
+  /** The present name, or for a deleted product the last name that it was ordered under. */
+  name: string;
+  thumbnailUrl: string | null;
+  qty: number;
+  revenueMinor: number;
+};
+export type PaymentMethodTotal = {
+  method: PaymentMethod;
+  amountMinor: number;
+};
+export type Report = SalesTotals & {
+  period: ReportPeriod;
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  /** First date of the previous period. */
+  previousDate: string;
+  /** First date of the next period, unless this is the present one. */
+  nextDate: string | null;
+  /** For a period in progress, covers only the same elapsed part of the previous period. */
+  previous: SalesTotals;
+  /** Every hour of a day, or every day of a week or month. */
+  revenueBuckets: RevenueBucket[];
+  topProducts: TopProduct[];
+  /** Payments received in the period, largest total first. */
+  paymentsByMethod: PaymentMethodTotal[];
+  refundedMinor: number;
+};
+export type ReportExport = {
+  fileName: string;
+  /** Sent inside JSON because `fetch` strips the byte order mark of a text body. */
+  csv: string;
 };
 export type Shop = {
   id: string;

@@ -105,19 +105,22 @@ FOR EACH ROW WHEN (
 )
 EXECUTE FUNCTION reverse_payment();
 
+CREATE FUNCTION get_method_label(method payment_method) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE method
+    WHEN 'cashOnDelivery' THEN 'Cash on delivery'
+    WHEN 'bankTransfer' THEN 'Bank transfer'
+    WHEN 'card' THEN 'Card'
+    WHEN 'wallet' THEN 'Wallet'
+END;
+
 CREATE FUNCTION create_payment_notice() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-    method_label text := CASE NEW.method
-        WHEN 'cashOnDelivery' THEN 'Cash on delivery'
-        WHEN 'bankTransfer' THEN 'Bank transfer'
-        WHEN 'card' THEN 'Card'
-        WHEN 'wallet' THEN 'Wallet'
-    END;
 BEGIN
     INSERT INTO notices (shop_id, type, ref_id, text, detail, amount_minor, created_at)
     SELECT shop_id, 'payment', id, 'Payment received',
-        format('Order #%s · %s', order_no, method_label), NEW.amount_minor, NEW.received_at
+        format('Order #%s · %s', order_no, get_method_label(NEW.method)),
+        NEW.amount_minor, NEW.received_at
     FROM orders
     WHERE id = NEW.order_id;
     RETURN NULL;

@@ -2,6 +2,8 @@
 
 mod auth;
 mod blocking;
+mod calendar;
+mod client_time;
 mod config;
 mod customers;
 mod dashboard;
@@ -15,12 +17,12 @@ mod notices;
 mod orders;
 mod payments;
 mod products;
+mod reports;
 mod router;
 mod server;
 mod shops;
 mod state;
 mod stock;
-mod time;
 
 pub use config::Config;
 pub use router::build_openapi;

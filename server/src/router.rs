@@ -13,7 +13,7 @@ use crate::{
         extract::MAX_JSON_BODY_BYTES,
         openapi::{ApiDocument, add_error_responses},
     },
-    images, live, notices, orders, payments, products, shops,
+    images, live, notices, orders, payments, products, reports, shops,
     state::AppState,
     stock,
 };
@@ -49,6 +49,7 @@ fn merge_feature_routes() -> OpenApiRouter<AppState> {
         .merge(orders::build_routes())
         .merge(payments::build_routes())
         .merge(products::build_routes())
+        .merge(reports::build_routes())
         .merge(shops::build_routes())
         .merge(stock::build_routes())
 }

@@ -2,7 +2,7 @@ use chrono::NaiveDate;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use crate::orders::Order;
+use crate::{orders::Order, reports::RevenueBucket};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -20,5 +20,7 @@ pub struct Dashboard {
     /// Unpaid balance of all orders that are not Cancelled.
     pub outstanding_minor: i64,
     pub outstanding_order_count: i64,
+    /// The last seven days, ending with today.
+    pub revenue_buckets: Vec<RevenueBucket>,
     pub latest_orders: Vec<Order>,
 }

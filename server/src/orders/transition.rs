@@ -10,9 +10,9 @@ use super::{
     requests::UpdateOrderStatusRequest,
 };
 use crate::{
+    client_time::ClientTimestamps,
     error::{ApiError, ApiResult},
     stock::{NewStockChange, StockDeltas, StockReason, change_stock},
-    time::ClientTimestamps,
 };
 
 /// Moves the order to `request.status` and applies the stock change that the transition implies.

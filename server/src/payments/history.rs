@@ -3,8 +3,8 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::model::{PaymentListItem, PaymentMethod};
-use crate::{http::pagination::TimeCursor, time::TimeRange};
+use super::model::{PaymentListItem, PaymentMethod, PaymentMethodTotal};
+use crate::{calendar::TimeRange, http::pagination::TimeCursor};
 
 pub struct PaymentSelection {
     pub shop_id: Uuid,
@@ -50,25 +50,28 @@ pub async fn list_payments(
     .await
 }
 
-pub async fn sum_received(
+pub async fn sum_received_by_method(
     connection: &mut PgConnection,
     selection: &PaymentSelection,
-) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(
+) -> sqlx::Result<Vec<PaymentMethodTotal>> {
+    sqlx::query_as!(
+        PaymentMethodTotal,
         r#"
-        SELECT coalesce(sum(amount_minor), 0)::bigint AS "amount_minor!"
+        SELECT method AS "method: _", sum(amount_minor)::bigint AS "amount_minor!"
         FROM payments
         WHERE shop_id = $1
             AND received_at >= $2 AND received_at < $3
             AND ($4::payment_method IS NULL OR method = $4)
             AND voided_at IS NULL
+        GROUP BY method
+        ORDER BY sum(amount_minor) DESC, method
         "#,
         selection.shop_id,
         selection.time_range.start,
         selection.time_range.end,
         selection.method as _,
     )
-    .fetch_one(connection)
+    .fetch_all(connection)
     .await
 }
 

@@ -6,6 +6,6 @@ mod recording;
 mod reversal;
 mod routes;
 
-pub use history::sum_balances;
-pub use model::Payment;
+pub use history::{PaymentSelection, sum_balances, sum_received_by_method, sum_refunded};
+pub use model::{Payment, PaymentMethodTotal};
 pub use routes::build_routes;

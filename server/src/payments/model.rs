@@ -73,6 +73,13 @@ pub struct PaymentPage {
     pub refund_due_minor: i64,
 }
 
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PaymentMethodTotal {
+    pub method: PaymentMethod,
+    pub amount_minor: i64,
+}
+
 #[derive(Deserialize, IntoParams, Validate)]
 #[into_params(parameter_in = Query)]
 pub struct PaymentFilter {

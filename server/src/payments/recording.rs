@@ -5,10 +5,10 @@ use uuid::Uuid;
 use super::model::CreatePaymentRequest;
 use crate::{
     auth::CurrentShop,
+    client_time::ClientTimestamps,
     error::{ApiError, ApiResult, get_constraint_name},
     money::Money,
     orders::lock_order,
-    time::ClientTimestamps,
 };
 
 /// Inserts a manual payment, unless its idempotency key repeats an earlier one.

@@ -10,6 +10,7 @@ use super::{
 };
 use crate::{
     auth::CurrentShop,
+    calendar::get_time_range,
     error::{ApiError, ApiResult},
     http::{
         error_response::ErrorBody,
@@ -20,7 +21,6 @@ use crate::{
     orders::{Order, get_order},
     shops::begin_shop_transaction,
     state::AppState,
-    time::get_time_range,
 };
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
@@ -76,11 +76,12 @@ async fn list_payments(
         timestamp: item.payment.received_at,
         id: item.payment.id,
     });
+    let received = history::sum_received_by_method(&mut connection, &selection).await?;
     let balances = history::sum_balances(&mut connection, shop.id).await?;
     Ok(Json(PaymentPage {
         items,
         next_cursor,
-        received_minor: history::sum_received(&mut connection, &selection).await?,
+        received_minor: received.iter().map(|total| total.amount_minor).sum(),
         refunded_minor: history::sum_refunded(&mut connection, &selection).await?,
         outstanding_minor: balances.outstanding_minor,
         refund_due_minor: balances.refund_due_minor,

@@ -1,28 +1,4 @@
-//! Time zone and clock arithmetic. SQL receives only instants, never zone names.
-
-use std::ops::{Range, RangeInclusive};
-
-use chrono::{DateTime, Days, NaiveDate, NaiveTime, TimeDelta, Utc};
-use chrono_tz::{GapInfo, Tz};
-
-pub type TimeRange = Range<DateTime<Utc>>;
-
-/// Returns the instants that `dates` cover in `time_zone`.
-pub fn get_time_range(dates: &RangeInclusive<NaiveDate>, time_zone: Tz) -> TimeRange {
-    get_day_start(*dates.start(), time_zone)..get_day_start(*dates.end() + Days::new(1), time_zone)
-}
-
-/// Returns the first instant of `date` in `time_zone`.
-pub fn get_day_start(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
-    let midnight = date.and_time(NaiveTime::MIN);
-    midnight
-        .and_local_timezone(time_zone)
-        .earliest()
-        // Some zones skip midnight when daylight saving time starts.
-        .or_else(|| GapInfo::new(&midnight, &time_zone)?.end)
-        .expect("a local time either exists or is in a gap that ends")
-        .to_utc()
-}
+use chrono::{DateTime, TimeDelta, Utc};
 
 /// When an action occurred and when its request was sent, both by the client's clock.
 #[derive(Clone, Copy)]
@@ -61,20 +37,6 @@ mod tests {
             sent_at: Some(parse_time(sent_at)),
         };
         timestamps.to_server_time(parse_time(EARLIEST), parse_time(NOW))
-    }
-
-    #[test]
-    fn day_starts_at_local_midnight_in_a_half_hour_zone() {
-        let day_start = get_day_start("2026-06-01".parse().unwrap(), Tz::Asia__Kolkata);
-
-        assert_eq!(day_start, parse_time("2026-05-31T18:30:00Z"));
-    }
-
-    #[test]
-    fn day_without_a_midnight_starts_when_the_gap_ends() {
-        let day_start = get_day_start("2024-04-26".parse().unwrap(), Tz::Africa__Cairo);
-
-        assert_eq!(day_start, parse_time("2024-04-26T01:00:00+03:00"));
     }
 
     #[test]
