@@ -15,6 +15,9 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     saveShop: { invalidatesTags: invalidateWhenReachable('Shop') },
     getDashboard: { providesTags: ['Shop', 'Order', 'Product', 'Notice', 'Thread'] },
 
+    getReport: { providesTags: ['Shop', 'Order', 'Product'] },
+    exportReport: { keepUnusedDataFor: 0 },
+
     listProducts: { providesTags: ['Product'] },
     // The first product locks the shop's currency.
     createProduct: { invalidatesTags: invalidateWhenReachable('Product', 'Shop') },

@@ -44,6 +44,7 @@ export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
 export * from './ShopForm';
+export * from './Skeleton';
 export * from './Stepper';
 export * from './StockBadge';
 export * from './SwitchRow';

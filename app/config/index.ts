@@ -2,4 +2,5 @@ export * from './limits';
 export * from './palette';
 export * from './spacing';
 export * from './theme';
+export * from './timing';
 export * from './typography';

@@ -5,6 +5,7 @@ import { OrderDetailScreen } from '@/screens/OrderDetail';
 import { OrdersByBalanceScreen } from '@/screens/OrdersByBalance';
 import { PaymentsScreen } from '@/screens/Payments';
 import { ProductEditorScreen } from '@/screens/ProductEditor';
+import { ReportsScreen } from '@/screens/Reports';
 import { StockHistoryScreen } from '@/screens/StockHistory';
 import { SyncManager } from '@/sync';
 
@@ -33,6 +34,7 @@ export function ShopNavigator(): ReactElement {
         <Stack.Screen name="NewOrder" component={NewOrderScreen} />
         <Stack.Screen name="OrdersByBalance" component={OrdersByBalanceScreen} />
         <Stack.Screen name="Payments" component={PaymentsScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
       </Stack.Navigator>
       <ToastHost />
       <SyncManager />

@@ -20,6 +20,7 @@ export type StackParamList = {
   NewOrder: undefined;
   OrdersByBalance: { balance: 'due' | 'refundDue' };
   Payments: undefined;
+  Reports: undefined;
   ProductEditor: { productId?: string; templateProductId?: string };
   StockHistory: { productId: string };
 };

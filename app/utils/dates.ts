@@ -23,6 +23,8 @@ export type DateStyle = keyof typeof DATE_STYLES;
 export interface DateFormatter {
   getShopDate: (instant: Instant) => ShopDate;
   formatDate: (date: ShopDate, style: DateStyle) => string;
+  /** "9 am" */
+  formatHour: (instant: Instant) => string;
   /** "9:39 am" */
   formatTime: (instant: Instant) => string;
   /** "Today", "Yesterday", "Tue, 5 Jan", or "5 Jan 2026" in another year. */
@@ -54,6 +56,7 @@ export function createDateFormatter(languageTag: string, timeZone: string): Date
     hour: 'numeric',
     minute: '2-digit',
   });
+  const hourFormat = new Intl.DateTimeFormat(locale, { timeZone, hour: 'numeric' });
   const numericDateFormat = new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
@@ -74,6 +77,10 @@ export function createDateFormatter(languageTag: string, timeZone: string): Date
       timeZone: 'UTC',
     });
     return dateFormats[style].format(new Date(`${date}T00:00:00Z`));
+  }
+
+  function formatHour(instant: Instant): string {
+    return hourFormat.format(new Date(instant));
   }
 
   function formatTime(instant: Instant): string {
@@ -116,5 +123,13 @@ export function createDateFormatter(languageTag: string, timeZone: string): Date
     return formatDate(date, isSameYear(date, today) ? 'dayMonth' : 'dayMonthYear');
   }
 
-  return { getShopDate, formatDate, formatTime, formatDay, formatDayAndTime, formatAge };
+  return {
+    getShopDate,
+    formatDate,
+    formatHour,
+    formatTime,
+    formatDay,
+    formatDayAndTime,
+    formatAge,
+  };
 }

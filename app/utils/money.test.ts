@@ -65,6 +65,16 @@ describe('parseMoney', () => {
   });
 });
 
+it.each([
+  ['en-IN', 'INR', 60000, '₹600'],
+  ['en-IN', 'INR', 1500000, '₹15k'],
+  ['en-IN', 'INR', 25000000, '₹2.5L'],
+  ['en-US', 'USD', 120000000, '$1.2M'],
+  ['en-US', 'KWD', 4000000, '4k'],
+])('on %s in %s abbreviates %d as %s', (languageTag, currency, amountMinor, expectedText) => {
+  expect(createFormatter(languageTag, currency).formatCompactMoney(amountMinor)).toBe(expectedText);
+});
+
 describe('formatMoney', () => {
   it.each([
     ['INR', 11248000, '1,12,480.00'],

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, getErrorResponse, isUnreachableError, type QueryState } from '@/api';
 
 import { EmptyState } from '../EmptyState';
-import { Skeleton } from './Skeleton';
+import { ListSkeleton } from '../Skeleton';
 
 interface QueryFallbackProps {
   query: QueryState;
@@ -27,7 +27,7 @@ export function NotFoundState(): ReactElement {
 /** Stands in for data that a query has not delivered: a skeleton, or the error with Retry. */
 export function QueryFallback({
   query,
-  skeleton = <Skeleton />,
+  skeleton = <ListSkeleton />,
 }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
 

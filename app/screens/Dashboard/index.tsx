@@ -2,7 +2,13 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '@/api';
-import { FirstProductPrompt, LargeHeader, QueryFallback, ScrollScreen } from '@/components';
+import {
+  BlockSkeleton,
+  FirstProductPrompt,
+  LargeHeader,
+  QueryFallback,
+  ScrollScreen,
+} from '@/components';
 import { useFormatter, useNow, useShop } from '@/store';
 import { joinCaption } from '@/utils/text';
 
@@ -10,6 +16,14 @@ import { CountTiles } from './CountTiles';
 import { LatestOrders } from './LatestOrders';
 import { PaymentsCard } from './PaymentsCard';
 import { SalesCard } from './SalesCard';
+
+const SKELETON_ROWS = [
+  { height: 155 },
+  { height: 86, columnCount: 3 },
+  { height: 64 },
+  { height: 72 },
+  { height: 72 },
+];
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +63,7 @@ export function DashboardScreen(): ReactElement {
           )}
         </>
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<BlockSkeleton rows={SKELETON_ROWS} />} />
       )}
     </ScrollScreen>
   );

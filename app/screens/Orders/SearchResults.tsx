@@ -4,10 +4,9 @@ import { useDebounce } from 'use-debounce';
 
 import { compareNewestFirst, type Order } from '@/api';
 import { EmptyState, OrderList } from '@/components';
+import { SEARCH_DELAY_MS } from '@/config';
 import { selectIsOffline, selectOrders, useAppSelector, useOrderList } from '@/store';
 import { createSearch } from '@/utils/search';
-
-const SEARCH_DELAY_MS = 200;
 
 function getSearchText(order: Order): string {
   return `#${order.orderNo} ${order.customerName} ${order.customerPhone.replace(/[\s()-]/g, '')}`;
