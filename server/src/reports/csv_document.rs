@@ -69,7 +69,7 @@ fn format_cell(cell: &Cell, shop: CurrentShop) -> String {
     }
 }
 
-/// Prefixes an apostrophe to text that a spreadsheet would evaluate, or convert to a number or date.
+/// Prefixes an apostrophe to text that a spreadsheet would read as a formula, number or date.
 fn escape_text(text: &str) -> String {
     let has_letters = text.chars().any(char::is_alphabetic);
     let is_numeric =

@@ -71,7 +71,7 @@ impl ReportWindow {
         self.is_complete().then(|| *self.dates.end() + ONE_DAY)
     }
 
-    /// Returns the previous period, cut to this period's elapsed time while this one is in progress.
+    /// Returns the previous period, truncated to the elapsed time of a period in progress.
     pub fn get_comparison_range(&self) -> TimeRange {
         let previous = get_time_range(&self.get_previous_dates(), self.time_zone);
         if self.is_complete() {

@@ -6,6 +6,7 @@ mod images;
 mod json;
 mod payments;
 mod polling;
+mod sales;
 mod shop;
 mod socket;
 mod storefront;
