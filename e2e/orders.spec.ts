@@ -139,7 +139,7 @@ test('a double tap on the action button makes one transition', async ({ page, sh
 });
 
 test('a search by part of the phone number finds a delivered order', async ({ page, shop }) => {
-  await shop.placeOrder(await shop.createProduct(), 2, ['Confirmed', 'Dispatched', 'Delivered']);
+  await shop.placeDeliveredOrder(await shop.createProduct(), 2);
   await signIn(page, shop.credentials);
   await openTab(page, 'Orders');
 

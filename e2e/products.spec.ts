@@ -76,7 +76,7 @@ test('reusing an archived product’s name offers to restore it', async ({ page,
 
 test('a delivered order keeps the name of a deleted product', async ({ page, shop }) => {
   const almonds = await shop.createProduct();
-  await shop.placeOrder(almonds, 2, ['Confirmed', 'Dispatched', 'Delivered']);
+  await shop.placeDeliveredOrder(almonds, 2);
   await signIn(page, shop.credentials);
 
   await deleteProduct(page, almonds.name);

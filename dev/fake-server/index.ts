@@ -14,6 +14,7 @@ import { createOrderPaymentsRouter } from './routes/orderPayments';
 import { createOrdersRouter } from './routes/orders';
 import { createPaymentHistoryRouter } from './routes/paymentHistory';
 import { createProductsRouter } from './routes/products';
+import { createReportsRouter } from './routes/reports';
 import { createShopRouter } from './routes/shop';
 import { createStockRouter } from './routes/stock';
 import type { FakeServerState } from './state';
@@ -41,6 +42,7 @@ export async function startFakeServer(state: FakeServerState): Promise<FakeServe
     .use(createManualOrdersRouter(state))
     .use(createPaymentHistoryRouter(state))
     .use(createDashboardRouter(state))
+    .use(createReportsRouter(state))
     .use(createNoticesRouter(state))
     .use(sendHttpError)
     .listen(0, '127.0.0.1');

@@ -1,4 +1,4 @@
-import type { Notice, Order, Product, Shop, StockChange, Vendor } from '@/api/generated';
+import type { Notice, Order, Product, Report, Shop, StockChange, Vendor } from '@/api/generated';
 
 /** One vendor's records. Tests arrange and inspect them directly. */
 export interface FakeServerState {
@@ -11,6 +11,8 @@ export interface FakeServerState {
   stockChanges: StockChange[];
   orders: Order[];
   notices: Notice[];
+  /** Served as they are: period arithmetic belongs to the real server. */
+  reports: Report[];
   /** Lets a paging test work with a few records. */
   pageSize?: number;
 }

@@ -1,4 +1,6 @@
 export * from './actions';
+export * from './datePicker';
 export * from './factories';
 export * from './renderApp';
 export * from './renderScreens';
+export * from './reportFactories';

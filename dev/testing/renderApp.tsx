@@ -9,6 +9,7 @@ import type { Faults } from '../fake-server/faults';
 import type { FakeServerState } from '../fake-server/state';
 import { createFakeServices, type FakeServices } from '../fakes';
 import { buildShop, buildVendor } from './factories';
+import { buildReport } from './reportFactories';
 
 export interface RenderOptions extends Partial<FakeServerState> {
   services?: Partial<FakeServices>;
@@ -54,6 +55,7 @@ export async function renderApp({
     stockChanges: [],
     orders: [],
     notices: [],
+    reports: [buildReport()],
     // The server changes its records in place, and tests share theirs.
     ...structuredClone(state),
   });

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import type { Order } from '@/api/generated';
 
 import { openTab, pressButton } from './actions';
@@ -24,5 +26,12 @@ export async function renderOrderDetail(
 export async function renderOrders(options?: RenderOptions): Promise<RenderedApp> {
   const app = await renderApp(options);
   await openTab('Orders');
+  return app;
+}
+
+export async function renderReports(options?: RenderOptions): Promise<RenderedApp> {
+  const app = await renderApp(options);
+  await pressButton(/View reports/);
+  await screen.findByText('Revenue');
   return app;
 }

@@ -13,5 +13,6 @@ export default defineConfig(baseConfig, {
   projects: [
     { name: 'light', use: { colorScheme: 'light' } },
     { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'narrow', use: { viewport: { width: 320, height: 640 } } },
   ],
 });

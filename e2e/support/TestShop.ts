@@ -34,16 +34,22 @@ export class TestShop {
     product: Product,
     qty: number,
     transitions: OrderStatus[] = [],
+    occurredAt?: Date,
   ): Promise<InsertedOrder> {
     const order = await insertOrder(this.database, {
       shopId: this.id,
       customer: CUSTOMERS.meera,
       items: [{ productId: product.id, qty }],
+      createdAt: occurredAt,
     });
     for (const status of transitions) {
-      await this.api.updateOrderStatus(order.id, { status });
+      await this.api.updateOrderStatus(order.id, { status, occurredAt: occurredAt?.toISOString() });
     }
     return order;
+  }
+
+  placeDeliveredOrder(product: Product, qty: number, deliveredAt?: Date): Promise<InsertedOrder> {
+    return this.placeOrder(product, qty, ['Confirmed', 'Dispatched', 'Delivered'], deliveredAt);
   }
 
   /** Inserts a card payment as the storefront would. */

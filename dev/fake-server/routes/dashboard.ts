@@ -14,6 +14,7 @@ function getDashboard(state: FakeServerState): Dashboard {
     date: '2026-06-01',
     todayRevenueMinor: deliveredOrders.reduce((sum, order) => sum + order.totalMinor, 0),
     todayOrderCount: deliveredOrders.length,
+    revenueBuckets: [],
     productCount: products.length,
     lowStockCount: products.filter((product) => product.stockPacks <= product.lowStockThreshold)
       .length,
