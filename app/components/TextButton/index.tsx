@@ -8,13 +8,19 @@ import { Touchable } from '../Touchable';
 
 export interface TextButtonProps {
   label: string;
+  accessibilityLabel?: string;
   onPress: () => unknown;
   color?: ColorName;
 }
 
-export function TextButton({ label, onPress, color = 'primary' }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  accessibilityLabel,
+  onPress,
+  color = 'primary',
+}: TextButtonProps): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
       <Text variant="bodyMedium" color={color}>
         {label}
       </Text>

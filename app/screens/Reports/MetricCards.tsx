@@ -19,7 +19,9 @@ function MetricCard({ label, value, children }: MetricCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <Row gap="xxs" style={styles.labelLine}>
-        <Caption style={styles.label}>{label}</Caption>
+        <Caption numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+          {label}
+        </Caption>
         {children}
       </Row>
       <Figure value={value} />

@@ -38,7 +38,6 @@ export function PeriodStepper({ report, isLoading, onSelect }: PeriodStepperProp
           label={t('reports.previous')}
           onPress={() => onSelect(previousDate)}
         />
-        <View style={styles.spacer} />
         <Touchable
           accessibilityHint={t('reports.pickDate')}
           onPress={() => setIsPicking(true)}
@@ -58,17 +57,6 @@ export function PeriodStepper({ report, isLoading, onSelect }: PeriodStepperProp
           </Row>
           <Caption>{formatPeriodAge(report, today)}</Caption>
         </Touchable>
-        <View style={styles.todayButton}>
-          {nextDate ? (
-            <IconButton
-              icon="calendar-today"
-              label={t('reports.backToToday')}
-              color="primary"
-              backgroundColor="background"
-              onPress={() => onSelect()}
-            />
-          ) : null}
-        </View>
         <IconButton
           icon="chevron-right"
           label={t('reports.next')}
@@ -91,15 +79,11 @@ export function PeriodStepper({ report, isLoading, onSelect }: PeriodStepperProp
 
 const styles = StyleSheet.create({
   title: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
   titleText: { flexShrink: 1 },
   titleIcon: { width: 20, height: 20, alignItems: 'center', justifyContent: 'center' },
-  todayButton: { width: sizes.touchTarget },
-  // Centres the title against the today button, and gives way first on a narrow screen.
-  spacer: { width: sizes.touchTarget, flexShrink: 1000 },
 });

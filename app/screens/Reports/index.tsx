@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, type ReportPeriod } from '@/api';
-import { BackHeader, Banner, QueryFallback, ScrollScreen, SegmentedControl } from '@/components';
+import {
+  BackHeader,
+  Banner,
+  QueryFallback,
+  Row,
+  ScrollScreen,
+  SegmentedControl,
+  TextButton,
+} from '@/components';
 
 import { ExportButton } from './export';
 import { MetricCards } from './MetricCards';
@@ -26,7 +34,20 @@ export function ReportsScreen(): ReactElement {
       header={
         <BackHeader
           title={t('reports.title')}
-          action={report && <ExportButton period={report.period} date={report.startDate} />}
+          action={
+            report && (
+              <Row gap="lg">
+                {report.nextDate ? (
+                  <TextButton
+                    label={t('dates.today')}
+                    accessibilityLabel={t('reports.backToToday')}
+                    onPress={() => selectReport({ period: report.period })}
+                  />
+                ) : null}
+                <ExportButton period={report.period} date={report.startDate} />
+              </Row>
+            )
+          }
         />
       }
       toolbar={

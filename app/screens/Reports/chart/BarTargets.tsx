@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
@@ -19,11 +19,27 @@ export function BarTargets({
   selectedIndex,
   onSelect,
 }: BarTargetsProps): ReactElement {
+  const isDraggedRef = useRef(false);
   const dragGesture = usePanGesture({
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     runOnJS: true,
-    onUpdate: ({ x }) => onSelect(clamp(Math.floor(x / slotWidth), 0, labels.length - 1)),
+    onUpdate: ({ x }) => {
+      isDraggedRef.current = true;
+      onSelect(clamp(Math.floor(x / slotWidth), 0, labels.length - 1));
+    },
   });
+
+  function resetDrag(): void {
+    isDraggedRef.current = false;
+  }
+
+  // The press that a drag began with must not pull the selection back to the first bar.
+  function handlePress(index: number): void {
+    if (!isDraggedRef.current) {
+      onSelect(index);
+    }
+    resetDrag();
+  }
 
   return (
     <GestureDetector gesture={dragGesture} touchAction="pan-y">
@@ -34,7 +50,8 @@ export function BarTargets({
             role="button"
             aria-label={label}
             aria-selected={index === selectedIndex}
-            onPress={() => onSelect(index)}
+            onPressIn={resetDrag}
+            onPress={() => handlePress(index)}
             style={styles.target}
           />
         ))}

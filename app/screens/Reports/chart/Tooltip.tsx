@@ -5,6 +5,8 @@ import { clamp } from 'react-native-reanimated';
 import { Text } from '@/components';
 import { radii, spacing, useAppTheme } from '@/config';
 
+import { Y_AXIS_WIDTH } from './layout';
+
 interface TooltipProps {
   text: string;
   /** The centre of the selected bar. */
@@ -18,7 +20,7 @@ export function Tooltip({ text, anchorX, chartWidth }: TooltipProps): ReactEleme
   const style = {
     backgroundColor: colors.text,
     opacity: width > 0 ? 1 : 0,
-    transform: [{ translateX: clamp(anchorX - width / 2, 0, chartWidth - width) }],
+    transform: [{ translateX: clamp(anchorX - width / 2, Y_AXIS_WIDTH, chartWidth - width) }],
   };
 
   return (
