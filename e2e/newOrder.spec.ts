@@ -43,14 +43,27 @@ test('a past customer is found by phone number', async ({ page }) => {
   await expect(getField(page, 'Delivery address')).toHaveValue(/Lake View Road/);
 });
 
-test('placing the order again after a lost response creates no second order', async ({ page }) => {
-  await fillFields(page, CUSTOMER_FIELDS);
-  await dropResponses(page, '**/api/orders');
-  await getButton(page, 'Place order').click();
-  await expect(page.getByText('This needs a connection')).toBeVisible();
+test.describe('after a lost response', () => {
+  test.beforeEach(async ({ page }) => {
+    await fillFields(page, CUSTOMER_FIELDS);
+    await dropResponses(page, '**/api/orders');
+    await getButton(page, 'Place order').click();
+    await expect(page.getByText('This needs a connection')).toBeVisible();
+    await page.unrouteAll();
+  });
 
-  await page.unrouteAll();
-  await getButton(page, 'Place order').click();
+  test('placing the order again creates no second order', async ({ page }) => {
+    await getButton(page, 'Place order').click();
 
-  await expect(getHeading(page, 'Order #1002')).toBeVisible();
+    await expect(getHeading(page, 'Order #1002')).toBeVisible();
+  });
+
+  test('the vendor is told that later edits are not in the order', async ({ page }) => {
+    await getButton(page, 'One more Roasted Almonds').click();
+    await getButton(page, 'Place order').click();
+
+    await expect(getHeading(page, 'Order #1002 was already placed')).toBeVisible();
+    await getButton(page, 'Open the order').click();
+    await expect(page.getByText('₹1,200.00 due')).toBeVisible();
+  });
 });

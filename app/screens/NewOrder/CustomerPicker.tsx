@@ -4,9 +4,8 @@ import { useDebounce } from 'use-debounce';
 
 import { api, type Customer } from '@/api';
 import { Avatar, Card, DataList, EmptyState, ListItem, SearchSheetBody } from '@/components';
+import { SEARCH_DELAY_MS } from '@/config';
 import { joinCaption } from '@/utils/text';
-
-const SEARCH_DELAY_MS = 200;
 
 export function CustomerPicker({ onPick }: { onPick: (customer: Customer) => void }): ReactElement {
   const { t } = useTranslation();

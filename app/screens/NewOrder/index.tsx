@@ -4,7 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '@/api';
+import { api, type Order } from '@/api';
 import {
   BackHeader,
   Button,
@@ -20,9 +20,10 @@ import {
 import type { StackScreenProps } from '@/navigation/types';
 import { cacheOrder, useAppDispatch, useFormatter, useToast } from '@/store';
 
+import { AlreadyPlacedSheet } from './AlreadyPlacedSheet';
 import { CartSection } from './CartSection';
 import { CustomerSection } from './CustomerSection';
-import { createOrderSchema, EMPTY_ORDER } from './orderForm';
+import { createOrderSchema, EMPTY_ORDER, matchesRequest } from './orderForm';
 import { useCart } from './useCart';
 
 export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): ReactElement {
@@ -32,6 +33,7 @@ export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): Re
   const showToast = useToast();
   const [createOrder] = api.useCreateOrderMutation();
   const [idempotencyKey] = useState(() => nanoid());
+  const [earlierOrder, setEarlierOrder] = useState<Order>();
 
   const schema = useMemo(() => createOrderSchema(formatter), [formatter]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: EMPTY_ORDER });
@@ -39,12 +41,21 @@ export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): Re
   const cart = useCart(form);
   const { discardSheet, allowRemoval } = useDiscardGuard(isDirty);
 
+  function openOrder(order: Order): void {
+    allowRemoval();
+    navigation.replace('OrderDetail', { orderId: order.id });
+  }
+
   const submitForm = useSubmitHandler(form, async (values) => {
     const order = await createOrder({ createOrderRequest: { ...values, idempotencyKey } }).unwrap();
     dispatch(cacheOrder(order));
+    // After a lost response, the repeat returns the first attempt's order, without later edits.
+    if (!matchesRequest(order, values)) {
+      setEarlierOrder(order);
+      return;
+    }
     showToast(t('newOrder.placed', { orderNo: order.orderNo }));
-    allowRemoval();
-    navigation.replace('OrderDetail', { orderId: order.id });
+    openOrder(order);
   });
 
   return (
@@ -75,6 +86,12 @@ export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): Re
         <CustomerSection form={form} />
       </ScrollScreen>
       {discardSheet}
+      {earlierOrder && (
+        <AlreadyPlacedSheet
+          orderNo={earlierOrder.orderNo}
+          onHidden={() => openOrder(earlierOrder)}
+        />
+      )}
     </>
   );
 }

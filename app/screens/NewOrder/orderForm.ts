@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { CreateOrderRequest, Product } from '@/api';
+import type { CreateOrderRequest, Order, Product } from '@/api';
 import { limits } from '@/config';
 import type { Formatter } from '@/store';
 import {
@@ -67,4 +67,19 @@ export function createOrderSchema(
       .pipe(createMoneySchema(formatter)),
     note: createOptionalTextSchema(limits.orderNoteLength),
   });
+}
+
+function serializeOrder(order: CreateOrderRequest | Order): string {
+  return JSON.stringify([
+    order.items.map(({ productId, qty }) => `${productId}:${qty}`).sort(),
+    order.customerName,
+    order.customerPhone,
+    order.deliveryAddress,
+    order.deliveryFeeMinor,
+    order.note ?? '',
+  ]);
+}
+
+export function matchesRequest(order: Order, request: CreateOrderRequest): boolean {
+  return serializeOrder(order) === serializeOrder(request);
 }
