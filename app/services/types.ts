@@ -70,9 +70,17 @@ export interface PhotoService {
   createUploadPart: (uri: string) => Promise<UploadPart>;
 }
 
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  text: string;
+}
+
 /** Opens the system's share sheet. Cancelling it is not an error. */
 export interface SharingService {
   shareText: (text: string) => Promise<void>;
+  /** Encodes the text as UTF-8. */
+  shareFile: (file: TextFile) => Promise<void>;
 }
 
 /** Calendar dates as YYYY-MM-DD. Both limits are inclusive. */

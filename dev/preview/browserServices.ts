@@ -35,6 +35,12 @@ const browserLinks: LinkService = {
 
 const browserSharing: SharingService = {
   shareText: async (text) => window.alert(text),
+  async shareFile({ fileName, mimeType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+  },
 };
 
 /** The in-memory fakes, except where state must survive a reload or follow the browser. */
