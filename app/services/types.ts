@@ -102,6 +102,33 @@ export interface DateDialogProps extends CalendarProps {
 export type DatePickerViews =
   { Dialog: ComponentType<DateDialogProps> } | { Calendar: ComponentType<CalendarProps> };
 
+/** Identifies a notice and the record that it refers to. */
+export interface NoticeReference {
+  id: string;
+  type: 'newOrder' | 'payment' | 'lowStock' | 'inquiry';
+  refId: string;
+}
+
+export interface LocalNotice extends NoticeReference {
+  title: string;
+  body: string;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushService {
+  /** Prepares notifications for the installation that `token` identifies. */
+  register: (token: string) => Promise<void>;
+  getPermission: () => Promise<NotificationPermission>;
+  /** Shows the system's prompt, unless the system has stopped offering it. */
+  requestPermission: () => Promise<NotificationPermission>;
+  /** Shows nothing when the permission is denied. */
+  showLocal: (notice: LocalNotice) => Promise<void>;
+  /** Reports each tap once, also the one that launched the app. Returns the unsubscribe function. */
+  onMessage: (handler: (notice: NoticeReference) => void) => () => void;
+  clearAll: () => Promise<void>;
+}
+
 export interface PinMapProps {
   coordinates: Coordinates;
   onChange: (coordinates: Coordinates) => void;
@@ -111,6 +138,7 @@ export interface PinMapProps {
 export interface Services {
   /** Base URL of the API, without a trailing slash. */
   serverUrl: string;
+  appVersion: string;
   /** Encrypted storage for secrets such as the session token. */
   secureStorage: KeyValueStorage;
   keyValueStorage: KeyValueStorage;
@@ -119,6 +147,7 @@ export interface Services {
   location: LocationService;
   links: LinkService;
   photos: PhotoService;
+  push: PushService;
   sharing: SharingService;
   datePicker: DatePickerViews;
   hideSplashScreen: () => Promise<void>;

@@ -1,10 +1,12 @@
 import type { Coordinates, Services } from '@/services';
 
+import { version } from '../../package.json';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity';
 import { FakeCalendar } from './FakeCalendar';
 import { FakePinMap } from './FakePinMap';
 import { createFakeLinks, type FakeLinks } from './links';
 import { createFakePhotos } from './photos';
+import { createFakePush, type FakePush } from './push';
 import { createFakeSharing, type FakeSharing } from './sharing';
 import { createMemoryStorage } from './storage';
 
@@ -14,6 +16,7 @@ export const FAKE_COORDINATES: Coordinates = { lat: 28.6577, lng: 77.2206 };
 export interface FakeServices extends Services {
   connectivity: FakeConnectivity;
   links: FakeLinks;
+  push: FakePush;
   sharing: FakeSharing;
 }
 
@@ -21,6 +24,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
   return {
     // Port 0 accepts no connections, so a test cannot reach a development server by accident.
     serverUrl: 'http://127.0.0.1:0',
+    appVersion: version,
     secureStorage: createMemoryStorage(),
     keyValueStorage: createMemoryStorage(),
     connectivity: createFakeConnectivity(),
@@ -30,6 +34,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     },
     links: createFakeLinks(),
     photos: createFakePhotos(),
+    push: createFakePush(),
     sharing: createFakeSharing(),
     datePicker: { Calendar: FakeCalendar },
     hideSplashScreen: () => Promise.resolve(),

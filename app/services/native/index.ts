@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
+import { version } from '../../../package.json';
 import type { Services } from '../types';
 import { hasMapProvider, serverUrl } from './buildConfig';
 import { connectivity } from './connectivity';
@@ -10,11 +11,13 @@ import { getDeviceLocale } from './locale';
 import { location } from './location';
 import { photos } from './photos';
 import { PinMap } from './PinMap';
+import { createPushService } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export const nativeServices: Services = {
   serverUrl,
+  appVersion: version,
   secureStorage,
   keyValueStorage: createAsyncStorage('anjeer'),
   connectivity,
@@ -25,6 +28,7 @@ export const nativeServices: Services = {
     openSettings: () => Linking.openSettings(),
   },
   photos,
+  push: createPushService(),
   sharing,
   datePicker,
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
