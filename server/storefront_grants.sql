@@ -27,3 +27,15 @@ GRANT INSERT (
 GRANT INSERT (
     shop_id, order_id, amount_minor, method, reference, idempotency_key
 ) ON payments TO :"storefront_role";
+
+GRANT INSERT (
+    shop_id, customer_name, order_id
+), SELECT (
+    id, shop_id, order_id, status, last_message_at
+) ON inquiry_threads TO :"storefront_role";
+
+GRANT INSERT (
+    thread_id, text, idempotency_key
+), SELECT (
+    id, thread_id, message_no, sender, text, sent_at
+) ON inquiry_messages TO :"storefront_role";

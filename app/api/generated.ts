@@ -1,11 +1,45 @@
 import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/account`,
+        method: 'DELETE',
+        body: queryArg.deleteAccountRequest,
+      }),
+    }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
       query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.credentials }),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
       query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/password`,
+        method: 'POST',
+        body: queryArg.changePasswordRequest,
+      }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset`,
+        method: 'POST',
+        body: queryArg.passwordResetRequest,
+      }),
+    }),
+    confirmPasswordReset: build.mutation<
+      ConfirmPasswordResetApiResponse,
+      ConfirmPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset/confirm`,
+        method: 'POST',
+        body: queryArg.confirmPasswordResetRequest,
+      }),
     }),
     registerVendor: build.mutation<RegisterVendorApiResponse, RegisterVendorApiArg>({
       query: (queryArg) => ({ url: `/auth/register`, method: 'POST', body: queryArg.credentials }),
@@ -20,6 +54,13 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
       query: () => ({ url: `/dashboard` }),
+    }),
+    registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
+      query: (queryArg) => ({
+        url: `/devices`,
+        method: 'POST',
+        body: queryArg.registerDeviceRequest,
+      }),
     }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -37,6 +78,15 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
+      }),
+    }),
+    markAllNoticesRead: build.mutation<MarkAllNoticesReadApiResponse, MarkAllNoticesReadApiArg>({
+      query: () => ({ url: `/notices/read`, method: 'POST' }),
+    }),
+    markNoticeRead: build.mutation<MarkNoticeReadApiResponse, MarkNoticeReadApiArg>({
+      query: (queryArg) => ({
+        url: `/notices/${encodeURIComponent(String(queryArg.id))}/read`,
+        method: 'POST',
       }),
     }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
@@ -189,19 +239,96 @@ const injectedRtkApi = api.injectEndpoints({
     saveShop: build.mutation<SaveShopApiResponse, SaveShopApiArg>({
       query: (queryArg) => ({ url: `/shop`, method: 'PUT', body: queryArg.saveShopRequest }),
     }),
+    updateNotificationPrefs: build.mutation<
+      UpdateNotificationPrefsApiResponse,
+      UpdateNotificationPrefsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shop/notification-prefs`,
+        method: 'PATCH',
+        body: queryArg.updateNotificationPrefsRequest,
+      }),
+    }),
     getShopOptions: build.query<GetShopOptionsApiResponse, GetShopOptionsApiArg>({
       query: () => ({ url: `/shop/options` }),
+    }),
+    listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
+      query: (queryArg) => ({
+        url: `/threads`,
+        params: {
+          status: queryArg.status,
+          orderId: queryArg.orderId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createThread: build.mutation<CreateThreadApiResponse, CreateThreadApiArg>({
+      query: (queryArg) => ({
+        url: `/threads`,
+        method: 'POST',
+        body: queryArg.createThreadRequest,
+      }),
+    }),
+    getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
+      query: (queryArg) => ({ url: `/threads/${encodeURIComponent(String(queryArg.id))}` }),
+    }),
+    updateThread: build.mutation<UpdateThreadApiResponse, UpdateThreadApiArg>({
+      query: (queryArg) => ({
+        url: `/threads/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.updateThreadRequest,
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createMessage: build.mutation<CreateMessageApiResponse, CreateMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
+        method: 'POST',
+        body: queryArg.createMessageRequest,
+      }),
+    }),
+    markThreadRead: build.mutation<MarkThreadReadApiResponse, MarkThreadReadApiArg>({
+      query: (queryArg) => ({
+        url: `/threads/${encodeURIComponent(String(queryArg.id))}/read`,
+        method: 'POST',
+        body: queryArg.markThreadReadRequest,
+      }),
     }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  deleteAccountRequest: DeleteAccountRequest;
+};
 export type LogInApiResponse = /** status 200 undefined */ AuthSession;
 export type LogInApiArg = {
   credentials: Credentials;
 };
 export type LogOutApiResponse = unknown;
 export type LogOutApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ConfirmPasswordResetApiResponse = /** status 200 undefined */ AuthSession;
+export type ConfirmPasswordResetApiArg = {
+  confirmPasswordResetRequest: ConfirmPasswordResetRequest;
+};
 export type RegisterVendorApiResponse = /** status 201 undefined */ AuthSession;
 export type RegisterVendorApiArg = {
   credentials: Credentials;
@@ -213,6 +340,10 @@ export type ListCustomersApiArg = {
 };
 export type GetDashboardApiResponse = /** status 200 undefined */ Dashboard;
 export type GetDashboardApiArg = void;
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  registerDeviceRequest: RegisterDeviceRequest;
+};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetImageFileApiResponse = /** status 200 undefined */ Blob;
@@ -227,6 +358,12 @@ export type ListNoticesApiArg = {
   cursor?: string;
   /** Page size. Defaults to 50. */
   limit?: number;
+};
+export type MarkAllNoticesReadApiResponse = unknown;
+export type MarkAllNoticesReadApiArg = void;
+export type MarkNoticeReadApiResponse = unknown;
+export type MarkNoticeReadApiArg = {
+  id: string;
 };
 export type ListOrdersApiResponse = /** status 200 undefined */ OrderPage;
 export type ListOrdersApiArg = {
@@ -346,18 +483,51 @@ export type SaveShopApiResponse = /** status 200 undefined */ Shop;
 export type SaveShopApiArg = {
   saveShopRequest: SaveShopRequest;
 };
+export type UpdateNotificationPrefsApiResponse = /** status 200 undefined */ Shop;
+export type UpdateNotificationPrefsApiArg = {
+  updateNotificationPrefsRequest: UpdateNotificationPrefsRequest;
+};
 export type GetShopOptionsApiResponse = /** status 200 undefined */ ShopOptions;
 export type GetShopOptionsApiArg = void;
-export type Vendor = {
-  id: string;
-  email: string;
-  displayName: string;
-  createdAt: string;
+export type ListThreadsApiResponse = /** status 200 undefined */ ThreadPage;
+export type ListThreadsApiArg = {
+  status?: ThreadStatus;
+  orderId?: string;
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** Page size. Defaults to 50. */
+  limit?: number;
 };
-export type AuthSession = {
-  /** Bearer token. It expires after 90 days without use. */
-  token: string;
-  vendor: Vendor;
+export type CreateThreadApiResponse = /** status 201 undefined */ Thread;
+export type CreateThreadApiArg = {
+  createThreadRequest: CreateThreadRequest;
+};
+export type GetThreadApiResponse = /** status 200 undefined */ Thread;
+export type GetThreadApiArg = {
+  id: string;
+};
+export type UpdateThreadApiResponse = /** status 200 undefined */ Thread;
+export type UpdateThreadApiArg = {
+  id: string;
+  updateThreadRequest: UpdateThreadRequest;
+};
+export type ListMessagesApiResponse = /** status 200 undefined */ MessagePage;
+export type ListMessagesApiArg = {
+  id: string;
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** Page size. Defaults to 50. */
+  limit?: number;
+};
+export type CreateMessageApiResponse = /** status 201 undefined */ Message;
+export type CreateMessageApiArg = {
+  id: string;
+  createMessageRequest: CreateMessageRequest;
+};
+export type MarkThreadReadApiResponse = /** status 200 undefined */ Thread;
+export type MarkThreadReadApiArg = {
+  id: string;
+  markThreadReadRequest: MarkThreadReadRequest;
 };
 export type ErrorCode =
   | 'unauthorized'
@@ -384,6 +554,7 @@ export type ErrorCode =
   | 'orderCancelled'
   | 'paymentNotVoidable'
   | 'paymentNotRefundable'
+  | 'mailUnavailable'
   | 'serviceUnavailable'
   | 'internalError';
 export type ErrorBody = {
@@ -399,10 +570,37 @@ export type ErrorBody = {
   /** Present for `overpayment`. */
   dueMinor?: number;
 };
+export type DeleteAccountRequest = {
+  password: string;
+};
+export type Vendor = {
+  id: string;
+  email: string;
+  displayName: string;
+  createdAt: string;
+};
+export type AuthSession = {
+  /** Bearer token. It expires after 90 days without use. */
+  token: string;
+  vendor: Vendor;
+};
 export type Credentials = {
   email: string;
   /** 8 to 128 characters. */
   password: string;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type ConfirmPasswordResetRequest = {
+  email: string;
+  /** The six digits from the mail. Spaces are ignored. */
+  code: string;
+  newPassword: string;
 };
 export type Customer = {
   name: string;
@@ -486,12 +684,32 @@ export type Dashboard = {
   productCount: number;
   /** Includes out-of-stock and hidden products; excludes archived ones. */
   lowStockCount: number;
+  unreadThreadCount: number;
+  unreadNoticeCount: number;
   /** Unpaid balance of all orders that are not Cancelled. */
   outstandingMinor: number;
   outstandingOrderCount: number;
   /** The last seven days, ending with today. */
   revenueBuckets: RevenueBucket[];
   latestOrders: Order[];
+};
+export type DevicePlatform = 'android' | 'ios';
+export type RegisterDeviceRequest = {
+  /** Identifies one installation of the app. */
+  token: string;
+  platform: DevicePlatform;
+};
+export type NoticeType = 'newOrder' | 'payment' | 'lowStock' | 'inquiry';
+export type Notice = {
+  id: string;
+  type: NoticeType;
+  /** An order for `newOrder` and `payment`, a product for `lowStock`, a thread for `inquiry`. */
+  refId: string;
+  text: string;
+  detail: string;
+  amountMinor: number | null;
+  read: boolean;
+  createdAt: string;
 };
 export type LiveEvent =
   | {
@@ -510,6 +728,7 @@ export type LiveEvent =
     }
   | {
       id: string;
+      notice: Notice | null;
       type: 'notice';
     }
   | {
@@ -520,18 +739,6 @@ export type LiveEvent =
       id: string;
       type: 'shop';
     };
-export type NoticeType = 'newOrder' | 'payment' | 'lowStock' | 'inquiry';
-export type Notice = {
-  id: string;
-  type: NoticeType;
-  /** An order for `newOrder` and `payment`, a product for `lowStock`, a thread for `inquiry`. */
-  refId: string;
-  text: string;
-  detail: string;
-  amountMinor: number | null;
-  read: boolean;
-  createdAt: string;
-};
 export type NoticePage = {
   items: Notice[];
   nextCursor: string | null;
@@ -736,6 +943,12 @@ export type ReportExport = {
   /** Sent inside JSON because `fetch` strips the byte order mark of a text body. */
   csv: string;
 };
+export type NotificationPrefs = {
+  newOrder: boolean;
+  payment: boolean;
+  lowStock: boolean;
+  inquiry: boolean;
+};
 export type Shop = {
   id: string;
   name: string;
@@ -751,6 +964,7 @@ export type Shop = {
   currencyLocked: boolean;
   timeZone: string;
   defaultLowStock: number;
+  notificationPrefs: NotificationPrefs;
   createdAt: string;
 };
 export type SaveShopRequest = {
@@ -766,6 +980,12 @@ export type SaveShopRequest = {
   timeZone: string;
   defaultLowStock: number;
 };
+export type UpdateNotificationPrefsRequest = {
+  newOrder?: boolean | null;
+  payment?: boolean | null;
+  lowStock?: boolean | null;
+  inquiry?: boolean | null;
+};
 export type CurrencyOption = {
   code: string;
   name: string;
@@ -774,4 +994,52 @@ export type CurrencyOption = {
 export type ShopOptions = {
   currencies: CurrencyOption[];
   timeZones: string[];
+};
+export type ThreadStatus = 'Open' | 'Resolved';
+export type MessageSender = 'customer' | 'vendor';
+export type MessagePreview = {
+  from: MessageSender;
+  text: string;
+};
+export type Thread = {
+  id: string;
+  customerName: string;
+  orderId: string | null;
+  status: ThreadStatus;
+  unreadForVendor: number;
+  lastMessageAt: string;
+  lastMessage: MessagePreview | null;
+};
+export type ThreadPage = {
+  items: Thread[];
+  nextCursor: string | null;
+};
+export type CreateThreadRequest = {
+  customerName: string;
+  orderId?: string | null;
+};
+export type UpdateThreadRequest = {
+  status?: ThreadStatus | null;
+  /** Null removes the link. */
+  orderId?: string | null;
+};
+export type Message = {
+  id: string;
+  threadId: string;
+  from: MessageSender;
+  text: string;
+  sentAt: string;
+  idempotencyKey: string | null;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type CreateMessageRequest = {
+  text: string;
+  idempotencyKey?: string | null;
+};
+export type MarkThreadReadRequest = {
+  /** The newest message that the vendor was shown. Later messages stay unread. */
+  lastMessageId: string;
 };

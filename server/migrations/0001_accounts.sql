@@ -20,3 +20,21 @@ CREATE TABLE throttle_counters (
     attempt_count integer NOT NULL,
     expires_at timestamptz NOT NULL
 );
+
+CREATE TABLE password_reset_codes (
+    vendor_id uuid PRIMARY KEY REFERENCES vendors ON DELETE CASCADE,
+    code_hash text NOT NULL,
+    attempt_count integer NOT NULL DEFAULT 0,
+    expires_at timestamptz NOT NULL
+);
+
+CREATE TYPE device_platform AS ENUM ('android', 'ios');
+
+CREATE TABLE device_tokens (
+    token text PRIMARY KEY,
+    vendor_id uuid NOT NULL REFERENCES vendors ON DELETE CASCADE,
+    platform device_platform NOT NULL,
+    updated_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE INDEX device_tokens_by_vendor ON device_tokens (vendor_id);

@@ -13,6 +13,8 @@ CREATE TABLE shops (
     time_zone text NOT NULL,
     default_low_stock integer NOT NULL CHECK (default_low_stock >= 0),
     next_order_no bigint NOT NULL DEFAULT 1001,
+    notification_prefs jsonb NOT NULL
+        DEFAULT '{"newOrder": true, "payment": true, "lowStock": true, "inquiry": true}',
     created_at timestamptz NOT NULL DEFAULT now(),
     CONSTRAINT shops_coordinates_paired CHECK ((lat IS NULL) = (lng IS NULL))
 );

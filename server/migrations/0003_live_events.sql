@@ -1,9 +1,10 @@
-CREATE FUNCTION publish_event(shop_id uuid, event_type text, record_id uuid) RETURNS void
+CREATE FUNCTION publish_event(
+    shop_id uuid, event_type text, record_id uuid, notice jsonb DEFAULT NULL
+) RETURNS void
 LANGUAGE sql AS $$
-    SELECT pg_notify(
-        'live_events',
-        json_build_object('shopId', shop_id, 'type', event_type, 'id', record_id)::text
-    );
+    SELECT pg_notify('live_events', json_build_object(
+        'shopId', shop_id, 'type', event_type, 'id', record_id, 'notice', notice
+    )::text);
 $$;
 
 -- For tables with id and shop_id columns. The trigger argument is the event type.

@@ -2,6 +2,7 @@ use std::{net::SocketAddr, num::NonZeroU32, path::PathBuf};
 
 use axum_client_ip::ClientIpSource;
 use clap::Parser;
+use lettre::message::Mailbox;
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -22,11 +23,19 @@ pub struct Config {
     #[arg(long, env, default_value = "images")]
     pub image_directory: PathBuf,
 
+    /// SMTP server, e.g. `smtps://user:password@host`. Without it, no mail is sent.
+    #[arg(long, env, hide_env_values = true)]
+    pub smtp_url: Option<String>,
+
+    /// Sender of all mail.
+    #[arg(long, env, default_value = "Anjeer <anjeer@localhost>")]
+    pub mail_from: Mailbox,
+
     /// Source of the client address for throttling, e.g. RightmostXForwardedFor behind a proxy.
     #[arg(long, env, default_value = "ConnectInfo")]
     pub client_ip_source: ClientIpSource,
 
     /// Log filter in tracing's EnvFilter syntax.
-    #[arg(long, env = "RUST_LOG", default_value = "info,sqlx=warn")]
+    #[arg(long, env = "RUST_LOG", default_value = "warn,anjeer_server=info")]
     pub log_filter: String,
 }

@@ -69,6 +69,8 @@ pub enum ApiError {
     PaymentNotVoidable,
     #[error("Only money held for a cancelled order can be marked refunded")]
     PaymentNotRefundable,
+    #[error("Password reset is unavailable because this server cannot send email")]
+    MailUnavailable,
 
     #[error("Anjeer is unavailable right now. Try again in a moment")]
     DatabaseUnavailable(#[source] sqlx::Error),

@@ -1,4 +1,6 @@
-use std::fmt;
+use std::{fmt, str::FromStr};
+
+use anyhow::Context;
 
 #[derive(Clone, Copy, Debug)]
 pub struct Currency {
@@ -8,15 +10,6 @@ pub struct Currency {
 }
 
 impl Currency {
-    /// Returns `None` unless ISO 4217 defines `code` and its minor unit.
-    pub fn from_code(code: &str) -> Option<Self> {
-        let currency = iso_currency::Currency::from_code(code)?;
-        Some(Self {
-            code: currency.code(),
-            exponent: currency.exponent()?,
-        })
-    }
-
     /// Formats `amount_minor` as a plain decimal, such as `1200.50`.
     pub fn format_decimal(self, amount_minor: i64) -> String {
         let sign = if amount_minor < 0 { "-" } else { "" };
@@ -26,6 +19,22 @@ impl Currency {
             digits.insert(digits.len() - decimal_count, '.');
         }
         format!("{sign}{digits}")
+    }
+}
+
+impl FromStr for Currency {
+    type Err = anyhow::Error;
+
+    fn from_str(code: &str) -> anyhow::Result<Self> {
+        let currency = iso_currency::Currency::from_code(code)
+            .with_context(|| format!("currency {code:?} is not in ISO 4217"))?;
+        let exponent = currency
+            .exponent()
+            .with_context(|| format!("currency {code:?} has no minor unit"))?;
+        Ok(Self {
+            code: currency.code(),
+            exponent,
+        })
     }
 }
 
@@ -54,7 +63,7 @@ mod tests {
             ("KWD", 4_755, "4.755"),
             ("JPY", 1_200, "1200"),
         ] {
-            let currency = Currency::from_code(code).unwrap();
+            let currency = Currency::from_str(code).unwrap();
 
             assert_eq!(currency.format_decimal(amount_minor), expected);
         }

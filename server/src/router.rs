@@ -6,14 +6,14 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::{
     auth,
     config::Config,
-    customers, dashboard,
+    customers, dashboard, devices,
     error::ApiError,
     health,
     http::{
         extract::MAX_JSON_BODY_BYTES,
         openapi::{ApiDocument, add_error_responses},
     },
-    images, live, notices, orders, payments, products, reports, shops,
+    images, inquiries, live, notices, orders, payments, products, reports, shops,
     state::AppState,
     stock,
 };
@@ -42,8 +42,10 @@ fn merge_feature_routes() -> OpenApiRouter<AppState> {
         .merge(auth::build_routes())
         .merge(customers::build_routes())
         .merge(dashboard::build_routes())
+        .merge(devices::build_routes())
         .merge(health::build_routes())
         .merge(images::build_routes())
+        .merge(inquiries::build_routes())
         .merge(live::build_routes())
         .merge(notices::build_routes())
         .merge(orders::build_routes())

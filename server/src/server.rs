@@ -1,4 +1,4 @@
-use std::{io, net::SocketAddr, time::Duration};
+use std::{io, net::SocketAddr, sync::Arc, time::Duration};
 
 use anyhow::Context;
 use axum::{Router, serve::ListenerExt};
@@ -8,7 +8,9 @@ use tokio::net::{TcpListener, TcpStream};
 use crate::{
     config::Config,
     images::ImageStorage,
+    jobs::start_scheduler,
     live::{self, EventHub},
+    mail::Mailer,
     router::build_router,
     state::AppState,
 };
@@ -19,7 +21,7 @@ pub struct Server {
     tcp_listener: TcpListener,
     event_listener: PgListener,
     router: Router,
-    state: AppState,
+    pub state: AppState,
 }
 
 impl Server {
@@ -47,6 +49,7 @@ impl Server {
             pool,
             event_hub: EventHub::default(),
             image_storage,
+            mailer: Mailer::from_config(config)?.map(Arc::new),
         };
         let router = build_router(config, state.clone());
         Ok(Self {
@@ -65,7 +68,8 @@ impl Server {
     pub async fn run_until(
         self,
         shutdown_signal: impl Future<Output = ()> + Send + 'static,
-    ) -> io::Result<()> {
+    ) -> anyhow::Result<()> {
+        let mut scheduler = start_scheduler(&self.state).await?;
         let event_task = tokio::spawn(live::forward_events(
             self.event_listener,
             self.state.clone(),
@@ -77,6 +81,7 @@ impl Server {
             .with_graceful_shutdown(shutdown_signal)
             .await?;
 
+        scheduler.shutdown().await?;
         event_task.abort();
         self.state.pool.close().await;
         Ok(())

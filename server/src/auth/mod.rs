@@ -1,11 +1,20 @@
 //! Vendor accounts and their sessions.
 
+mod account;
+mod account_routes;
 mod model;
 mod password;
 mod queries;
-mod routes;
+mod reset_code;
 mod session;
+mod session_routes;
 mod throttle;
 
-pub use routes::build_routes;
-pub use session::{CurrentSession, CurrentShop, authenticate_token};
+pub use session::{CurrentSession, CurrentShop, SESSION_IDLE_TIMEOUT, authenticate_token};
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn build_routes() -> OpenApiRouter<AppState> {
+    session_routes::build_routes().merge(account_routes::build_routes())
+}

@@ -13,10 +13,7 @@ pub struct Vendor {
     pub email: String,
     pub display_name: String,
     pub created_at: DateTime<Utc>,
-}
-
-pub struct Account {
-    pub vendor: Vendor,
+    #[serde(skip)]
     pub password_hash: String,
 }
 
@@ -35,5 +32,37 @@ pub struct Credentials {
     pub email: String,
     /// 8 to 128 characters.
     #[schema(format = Password)]
+    pub password: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct ChangePasswordRequest {
+    pub current_password: String,
+    pub new_password: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct PasswordResetRequest {
+    #[serde(deserialize_with = "normalize_email")]
+    #[validate(custom(function = validate_email))]
+    #[schema(format = Email)]
+    pub email: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct ConfirmPasswordResetRequest {
+    #[serde(deserialize_with = "normalize_email")]
+    #[validate(custom(function = validate_email))]
+    #[schema(format = Email)]
+    pub email: String,
+    /// The six digits from the mail. Spaces are ignored.
+    pub code: String,
+    pub new_password: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct DeleteAccountRequest {
     pub password: String,
 }

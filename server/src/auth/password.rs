@@ -27,7 +27,15 @@ pub async fn hash_password(password: String) -> anyhow::Result<String> {
     Ok(password_hash.to_string())
 }
 
-pub async fn verify_password(password: String, password_hash: &str) -> anyhow::Result<bool> {
+/// `password_hash` is `None` for an unknown account, which fails after an equally long delay.
+pub async fn verify_password(
+    password: String,
+    password_hash: Option<&str>,
+) -> anyhow::Result<bool> {
+    let Some(password_hash) = password_hash else {
+        hash_password(password).await?;
+        return Ok(false);
+    };
     let password_hash = PasswordHash::new(password_hash)?;
     let task = move || Argon2::default().verify_password(password.as_bytes(), &password_hash);
     Ok(run_blocking_task(&HASHING_PERMITS, task).await?.is_ok())

@@ -1,6 +1,7 @@
 use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
 
-use super::model::{Account, Vendor};
+use super::model::Vendor;
 
 /// Returns `None` when `email` is taken.
 pub async fn insert_vendor(
@@ -14,7 +15,7 @@ pub async fn insert_vendor(
         INSERT INTO vendors (email, password_hash, display_name)
         VALUES ($1, $2, split_part($1, '@', 1))
         ON CONFLICT (email) DO NOTHING
-        RETURNING id, email, display_name, created_at
+        RETURNING id, email, display_name, created_at, password_hash
         "#,
         email,
         password_hash,
@@ -23,8 +24,9 @@ pub async fn insert_vendor(
     .await
 }
 
-pub async fn find_account(pool: &PgPool, email: &str) -> sqlx::Result<Option<Account>> {
-    sqlx::query!(
+pub async fn find_vendor_by_email(pool: &PgPool, email: &str) -> sqlx::Result<Option<Vendor>> {
+    sqlx::query_as!(
+        Vendor,
         r#"
         SELECT id, email, display_name, created_at, password_hash
         FROM vendors
@@ -32,15 +34,62 @@ pub async fn find_account(pool: &PgPool, email: &str) -> sqlx::Result<Option<Acc
         "#,
         email,
     )
-    .map(|row| Account {
-        vendor: Vendor {
-            id: row.id,
-            email: row.email,
-            display_name: row.display_name,
-            created_at: row.created_at,
-        },
-        password_hash: row.password_hash,
-    })
     .fetch_optional(pool)
+    .await
+}
+
+pub async fn find_vendor_by_id(pool: &PgPool, vendor_id: Uuid) -> sqlx::Result<Option<Vendor>> {
+    sqlx::query_as!(
+        Vendor,
+        r#"
+        SELECT id, email, display_name, created_at, password_hash
+        FROM vendors
+        WHERE id = $1
+        "#,
+        vendor_id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+/// Also invalidates the vendor's reset code, if there is one.
+pub async fn update_password_hash(
+    connection: &mut PgConnection,
+    vendor_id: Uuid,
+    password_hash: &str,
+) -> sqlx::Result<Vendor> {
+    sqlx::query_as!(
+        Vendor,
+        r#"
+        WITH deleted_code AS (DELETE FROM password_reset_codes WHERE vendor_id = $1)
+        UPDATE vendors
+        SET password_hash = $2
+        WHERE id = $1
+        RETURNING id, email, display_name, created_at, password_hash
+        "#,
+        vendor_id,
+        password_hash,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+/// Deletes the vendor and, by cascade, all of their rows. Returns the ids of their images.
+pub async fn delete_vendor(
+    connection: &mut PgConnection,
+    vendor_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"
+        WITH deleted_vendor AS (DELETE FROM vendors WHERE id = $1)
+        SELECT product_images.id
+        FROM product_images
+        JOIN products ON products.id = product_id
+        JOIN shops ON shops.id = shop_id
+        WHERE vendor_id = $1
+        "#,
+        vendor_id,
+    )
+    .fetch_all(connection)
     .await
 }

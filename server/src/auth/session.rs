@@ -6,16 +6,17 @@ use axum_extra::headers::{Authorization, HeaderMapExt, authorization::Bearer};
 use chrono::{TimeDelta, Utc};
 use chrono_tz::Tz;
 use sha2::{Digest, Sha256};
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
 
+use super::model::{AuthSession, Vendor};
 use crate::{
     error::{ApiError, ApiResult},
     money::Currency,
     state::AppState,
 };
 
-const IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
+pub const SESSION_IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
 /// `last_used_at` is written at most this often, so that most requests only read it.
 const RENEWAL_INTERVAL: TimeDelta = TimeDelta::hours(1);
 
@@ -59,23 +60,30 @@ impl FromRequestParts<AppState> for CurrentShop {
     }
 }
 
-/// Returns the new session's token. Only its hash is stored.
+/// Fails if the password changed since `vendor` was read, so that a sign-in in progress cannot
+/// outlive a password change. Only the token's hash is stored.
 pub async fn create_session(
     executor: impl PgExecutor<'_>,
-    vendor_id: Uuid,
-) -> sqlx::Result<String> {
+    vendor: Vendor,
+) -> ApiResult<AuthSession> {
     let token = hex::encode(rand::random::<[u8; 32]>());
     sqlx::query!(
         r#"
         INSERT INTO sessions (token_hash, vendor_id)
-        VALUES ($1, $2)
+        SELECT $1, id
+        FROM vendors
+        WHERE id = $2 AND password_hash = $3
+        FOR SHARE
+        RETURNING vendor_id
         "#,
         hash_token(&token),
-        vendor_id,
+        vendor.id,
+        vendor.password_hash,
     )
-    .execute(executor)
-    .await?;
-    Ok(token)
+    .fetch_optional(executor)
+    .await?
+    .ok_or(ApiError::InvalidCredentials)?;
+    Ok(AuthSession { token, vendor })
 }
 
 pub async fn authenticate_token(pool: &PgPool, token: &str) -> ApiResult<CurrentSession> {
@@ -90,7 +98,7 @@ pub async fn authenticate_token(pool: &PgPool, token: &str) -> ApiResult<Current
         WHERE sessions.token_hash = $1 AND sessions.last_used_at > $2
         "#,
         token_hash,
-        now - IDLE_TIMEOUT,
+        now - SESSION_IDLE_TIMEOUT,
     )
     .fetch_optional(pool)
     .await?
@@ -124,6 +132,24 @@ pub async fn delete_session(pool: &PgPool, session: &CurrentSession) -> sqlx::Re
     Ok(())
 }
 
+pub async fn delete_vendor_sessions(
+    connection: &mut PgConnection,
+    vendor_id: Uuid,
+    kept_session: Option<&CurrentSession>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        r#"
+        DELETE FROM sessions
+        WHERE vendor_id = $1 AND token_hash IS DISTINCT FROM $2
+        "#,
+        vendor_id,
+        kept_session.map(|session| session.token_hash.as_slice()),
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 async fn renew_session(pool: &PgPool, token_hash: &[u8]) -> sqlx::Result<()> {
     sqlx::query!(
         r#"
@@ -141,8 +167,7 @@ async fn renew_session(pool: &PgPool, token_hash: &[u8]) -> sqlx::Result<()> {
 fn parse_shop(id: Uuid, currency: &str, time_zone: &str) -> anyhow::Result<CurrentShop> {
     Ok(CurrentShop {
         id,
-        currency: Currency::from_code(currency)
-            .with_context(|| format!("invalid shops.currency {currency:?}"))?,
+        currency: currency.parse()?,
         time_zone: time_zone
             .parse()
             .with_context(|| format!("invalid shops.time_zone {time_zone:?}"))?,

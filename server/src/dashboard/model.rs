@@ -17,6 +17,8 @@ pub struct Dashboard {
     pub product_count: i64,
     /// Includes out-of-stock and hidden products; excludes archived ones.
     pub low_stock_count: i64,
+    pub unread_thread_count: i64,
+    pub unread_notice_count: i64,
     /// Unpaid balance of all orders that are not Cancelled.
     pub outstanding_minor: i64,
     pub outstanding_order_count: i64,

@@ -38,7 +38,7 @@ async fn get_dashboard(
     let mut connection = state.pool.acquire().await?;
     let revenue_buckets = list_revenue_buckets(&mut connection, shop, &recent_days).await?;
     let today = revenue_buckets.last().context("revenue_buckets is empty")?;
-    let products = queries::count_products(&mut connection, shop.id).await?;
+    let counts = queries::count_records(&mut connection, shop.id).await?;
     let balances = sum_balances(&mut connection, shop.id).await?;
     let latest_orders = list_orders(&mut connection, &order_query).await?;
 
@@ -46,8 +46,10 @@ async fn get_dashboard(
         date,
         today_revenue_minor: today.revenue_minor,
         today_order_count: today.order_count,
-        product_count: products.product_count,
-        low_stock_count: products.low_stock_count,
+        product_count: counts.product_count,
+        low_stock_count: counts.low_stock_count,
+        unread_thread_count: counts.unread_thread_count,
+        unread_notice_count: counts.unread_notice_count,
         outstanding_minor: balances.outstanding_minor,
         outstanding_order_count: balances.outstanding_order_count,
         revenue_buckets,

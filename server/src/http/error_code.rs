@@ -31,6 +31,7 @@ pub enum ErrorCode {
     OrderCancelled,
     PaymentNotVoidable,
     PaymentNotRefundable,
+    MailUnavailable,
     ServiceUnavailable,
     InternalError,
 }
@@ -63,6 +64,7 @@ impl From<&ApiError> for ErrorCode {
             ApiError::OrderCancelled => Self::OrderCancelled,
             ApiError::PaymentNotVoidable => Self::PaymentNotVoidable,
             ApiError::PaymentNotRefundable => Self::PaymentNotRefundable,
+            ApiError::MailUnavailable => Self::MailUnavailable,
             ApiError::DatabaseUnavailable(_) | ApiError::ImageStorageUnavailable(_) => {
                 Self::ServiceUnavailable
             }
@@ -95,7 +97,8 @@ impl ErrorCode {
             | Self::Overpayment
             | Self::OrderCancelled
             | Self::PaymentNotVoidable
-            | Self::PaymentNotRefundable => StatusCode::CONFLICT,
+            | Self::PaymentNotRefundable
+            | Self::MailUnavailable => StatusCode::CONFLICT,
             Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
             Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
         }

@@ -1,4 +1,4 @@
-use std::{io, path::Path, sync::Arc};
+use std::{io, path::Path, sync::Arc, time::SystemTime};
 
 use tokio::{
     fs::{self, File},
@@ -8,6 +8,13 @@ use tokio::{
 use uuid::Uuid;
 
 use super::model::{EncodedImage, ImageFile};
+
+const PARTIAL_SUFFIX: &str = ".partial";
+
+pub struct StoredFile {
+    pub image_id: Uuid,
+    pub file_name: String,
+}
 
 /// The image directory, which all server instances share.
 #[derive(Clone)]
@@ -45,29 +52,53 @@ impl ImageStorage {
         fs::read(self.directory.join(file.to_file_name())).await
     }
 
-    /// Only logs a failure: no row refers to the files any more, so the request has succeeded.
+    /// Lists the image files last modified before `cutoff`, partly written ones included.
+    pub async fn list_files_before(&self, cutoff: SystemTime) -> io::Result<Vec<StoredFile>> {
+        let mut files = Vec::new();
+        let mut entries = fs::read_dir(&self.directory).await?;
+        while let Some(entry) = entries.next_entry().await? {
+            let file_name = entry.file_name().to_string_lossy().into_owned();
+            // Metadata is missing when another server has just deleted the file.
+            if let Some(file) =
+                ImageFile::from_file_name(file_name.trim_end_matches(PARTIAL_SUFFIX))
+                && let Ok(metadata) = entry.metadata().await
+                && metadata.modified()? < cutoff
+            {
+                files.push(StoredFile {
+                    image_id: file.to_image_id(),
+                    file_name,
+                });
+            }
+        }
+        Ok(files)
+    }
+
     pub async fn delete_images(&self, image_ids: &[Uuid]) {
         for &image_id in image_ids {
             for file in [
                 ImageFile::FullSize(image_id),
                 ImageFile::Thumbnail(image_id),
             ] {
-                let path = self.directory.join(file.to_file_name());
-                if let Err(error) = fs::remove_file(&path).await {
-                    tracing::warn!(%error, ?path, "cannot delete image file");
-                }
+                self.delete_file(&file.to_file_name()).await;
             }
+        }
+    }
+
+    /// Only logs a failure: no row refers to the file, so the cleanup job tries again.
+    pub async fn delete_file(&self, file_name: &str) {
+        if let Err(error) = fs::remove_file(self.directory.join(file_name)).await {
+            tracing::warn!(%error, file_name, "cannot delete image file");
         }
     }
 
     /// Renames into place, so that no reader sees a partial file.
     async fn write_file(&self, file: ImageFile, contents: &[u8]) -> io::Result<()> {
-        let path = self.directory.join(file.to_file_name());
-        let partial_path = path.with_extension("partial");
+        let file_name = file.to_file_name();
+        let partial_path = self.directory.join(format!("{file_name}{PARTIAL_SUFFIX}"));
         let mut partial_file = File::create_new(&partial_path).await?;
         partial_file.write_all(contents).await?;
         partial_file.flush().await?;
         partial_file.sync_all().await?;
-        fs::rename(partial_path, path).await
+        fs::rename(partial_path, self.directory.join(file_name)).await
     }
 }

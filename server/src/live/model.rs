@@ -2,8 +2,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::notices::Notice;
+
 /// A message from the server on `/live`. `id` names a record that was created, changed or deleted.
-#[derive(Clone, Copy, Debug, PartialEq, Deserialize, Serialize, ToSchema)]
+#[derive(Clone, Debug, PartialEq, Deserialize, Serialize, ToSchema)]
 #[serde(tag = "type", rename_all = "camelCase")]
 pub enum LiveEvent {
     /// Events may have been missed, so the client must fetch everything again.
@@ -17,6 +19,9 @@ pub enum LiveEvent {
     },
     Notice {
         id: Uuid,
+        /// The notice if it is new. Null when this one, and possibly others, were marked as read.
+        #[schema(required)]
+        notice: Option<Box<Notice>>,
     },
     Thread {
         id: Uuid,

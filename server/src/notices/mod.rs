@@ -4,4 +4,5 @@ mod model;
 mod queries;
 mod routes;
 
+pub use model::Notice;
 pub use routes::build_routes;

@@ -1,9 +1,9 @@
 use chrono::{DateTime, Utc};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-#[derive(Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Debug, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "notice_type", rename_all = "camelCase")]
 pub enum NoticeType {
@@ -13,7 +13,7 @@ pub enum NoticeType {
     Inquiry,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Debug, PartialEq, Deserialize, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Notice {
     pub id: Uuid,

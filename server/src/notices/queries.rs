@@ -1,8 +1,11 @@
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::model::Notice;
-use crate::http::pagination::TimeCursor;
+use crate::{
+    error::{ApiError, ApiResult},
+    http::pagination::TimeCursor,
+};
 
 pub async fn list_notices(
     pool: &PgPool,
@@ -26,4 +29,39 @@ pub async fn list_notices(
     )
     .fetch_all(pool)
     .await
+}
+
+pub async fn mark_read(
+    connection: &mut PgConnection,
+    shop_id: Uuid,
+    notice_id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query!(
+        r#"
+        UPDATE notices
+        SET read = true
+        WHERE shop_id = $1 AND id = $2
+        RETURNING id
+        "#,
+        shop_id,
+        notice_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::NotFound("notification"))?;
+    Ok(())
+}
+
+pub async fn mark_all_read(connection: &mut PgConnection, shop_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        r#"
+        UPDATE notices
+        SET read = true
+        WHERE shop_id = $1 AND NOT read
+        "#,
+        shop_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }

@@ -109,7 +109,7 @@ mod tests {
     fn document_over_the_size_limit_is_rejected() {
         let shop = CurrentShop {
             id: Uuid::nil(),
-            currency: Currency::from_code("INR").unwrap(),
+            currency: "INR".parse().unwrap(),
             time_zone: Tz::UTC,
         };
         let mut document = CsvDocument::new(shop, &["Note"]).unwrap();

@@ -5,5 +5,5 @@ mod options;
 mod queries;
 mod routes;
 
-pub use queries::begin_shop_transaction;
+pub use queries::{begin_shop_transaction, lock_shop_exclusively};
 pub use routes::build_routes;

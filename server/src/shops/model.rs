@@ -1,5 +1,6 @@
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
+use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
@@ -28,6 +29,8 @@ pub struct Shop {
     pub currency_locked: bool,
     pub time_zone: String,
     pub default_low_stock: i32,
+    #[schema(value_type = NotificationPrefs)]
+    pub notification_prefs: Json<NotificationPrefs>,
     pub created_at: DateTime<Utc>,
 }
 
@@ -58,4 +61,24 @@ pub struct SaveShopRequest {
     pub time_zone: String,
     #[validate(custom(function = validate_pack_count))]
     pub default_low_stock: i32,
+}
+
+/// Which types of notice alert the vendor. The notice list keeps all types.
+#[derive(Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NotificationPrefs {
+    new_order: bool,
+    payment: bool,
+    low_stock: bool,
+    inquiry: bool,
+}
+
+/// Omitted fields keep their values.
+#[derive(Deserialize, Serialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateNotificationPrefsRequest {
+    new_order: Option<bool>,
+    payment: Option<bool>,
+    low_stock: Option<bool>,
+    inquiry: Option<bool>,
 }

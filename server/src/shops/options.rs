@@ -62,8 +62,9 @@ pub fn build_shop_options() -> ShopOptions {
 }
 
 pub fn parse_currency(code: &str) -> ApiResult<Currency> {
-    Currency::from_code(&code.to_ascii_uppercase())
-        .ok_or_else(|| ApiError::from_field("currency", "Choose a currency from the list"))
+    code.to_ascii_uppercase()
+        .parse()
+        .map_err(|_| ApiError::from_field("currency", "Choose a currency from the list"))
 }
 
 pub fn parse_time_zone(name: &str) -> ApiResult<Tz> {

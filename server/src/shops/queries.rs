@@ -1,8 +1,9 @@
 use chrono_tz::Tz;
+use serde_json::json;
 use sqlx::{PgConnection, PgExecutor, PgPool, PgTransaction};
 use uuid::Uuid;
 
-use super::model::{SaveShopRequest, Shop};
+use super::model::{SaveShopRequest, Shop, UpdateNotificationPrefsRequest};
 use crate::{
     error::{ApiError, ApiResult},
     money::Currency,
@@ -59,7 +60,7 @@ pub async fn find_shop(
         Shop,
         r#"
         SELECT id, name, phone, email, address_text, lat, lng, currency, currency_exponent,
-            time_zone, default_low_stock, created_at,
+            time_zone, default_low_stock, notification_prefs AS "notification_prefs: _", created_at,
             EXISTS (SELECT FROM products WHERE shop_id = shops.id)
                 OR EXISTS (SELECT FROM orders WHERE shop_id = shops.id) AS "currency_locked!"
         FROM shops
@@ -110,6 +111,25 @@ pub async fn upsert_shop(
         request.default_low_stock,
     )
     .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn update_notification_prefs(
+    pool: &PgPool,
+    vendor_id: Uuid,
+    request: &UpdateNotificationPrefsRequest,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        r#"
+        UPDATE shops
+        SET notification_prefs = notification_prefs || jsonb_strip_nulls($2)
+        WHERE vendor_id = $1
+        "#,
+        vendor_id,
+        json!(request),
+    )
+    .execute(pool)
     .await?;
     Ok(())
 }

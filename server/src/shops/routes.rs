@@ -2,7 +2,7 @@ use axum::{Json, extract::State};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::{
-    model::{SaveShopRequest, Shop},
+    model::{SaveShopRequest, Shop, UpdateNotificationPrefsRequest},
     options::{ShopOptions, build_shop_options, parse_currency, parse_time_zone},
     queries,
 };
@@ -17,6 +17,7 @@ pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(get_shop, save_shop))
         .routes(routes!(get_shop_options))
+        .routes(routes!(update_notification_prefs))
 }
 
 /// Get the vendor's shop.
@@ -75,4 +76,20 @@ async fn save_shop(
 )]
 async fn get_shop_options(_session: CurrentSession) -> Json<ShopOptions> {
     Json(build_shop_options())
+}
+
+/// Turn the alerts for types of notice on or off.
+#[utoipa::path(
+    patch, path = "/shop/notification-prefs", tag = "shop",
+    request_body = UpdateNotificationPrefsRequest,
+    responses((status = OK, body = Shop)),
+)]
+async fn update_notification_prefs(
+    State(state): State<AppState>,
+    session: CurrentSession,
+    ValidatedJson(request): ValidatedJson<UpdateNotificationPrefsRequest>,
+) -> ApiResult<Json<Shop>> {
+    queries::update_notification_prefs(&state.pool, session.vendor_id, &request).await?;
+    let shop = queries::find_shop(&state.pool, session.vendor_id).await?;
+    shop.map(Json).ok_or(ApiError::ShopNotFound)
 }

@@ -7,7 +7,7 @@ use super::{
     password::{hash_password, validate_new_password, verify_password},
     queries,
     session::{CurrentSession, create_session, delete_session},
-    throttle::begin_attempt,
+    throttle::ThrottledAction,
 };
 use crate::{
     error::{ApiError, ApiResult},
@@ -43,9 +43,9 @@ async fn register_vendor(
     let vendor = queries::insert_vendor(&mut transaction, &credentials.email, &password_hash)
         .await?
         .ok_or(ApiError::EmailTaken)?;
-    let token = create_session(&mut *transaction, vendor.id).await?;
+    let auth_session = create_session(&mut *transaction, vendor).await?;
     transaction.commit().await?;
-    Ok((StatusCode::CREATED, Json(AuthSession { token, vendor })))
+    Ok((StatusCode::CREATED, Json(auth_session)))
 }
 
 /// Start a session.
@@ -64,20 +64,17 @@ async fn log_in(
     ClientIp(client_ip): ClientIp,
     ValidatedJson(credentials): ValidatedJson<Credentials>,
 ) -> ApiResult<Json<AuthSession>> {
-    let attempt = begin_attempt(&state.pool, &credentials.email, client_ip).await?;
-    let Some(account) = queries::find_account(&state.pool, &credentials.email).await? else {
-        // Hash anyway, so that the response time does not reveal whether the account exists.
-        hash_password(credentials.password).await?;
-        return Err(ApiError::InvalidCredentials);
-    };
-    if !verify_password(credentials.password, &account.password_hash).await? {
-        return Err(ApiError::InvalidCredentials);
-    }
+    let attempt = ThrottledAction::VerifyPassword
+        .begin_attempt(&state.pool, &credentials.email, client_ip)
+        .await?;
+    let vendor = queries::find_vendor_by_email(&state.pool, &credentials.email).await?;
+    let password_hash = vendor.as_ref().map(|vendor| vendor.password_hash.as_str());
+    let is_valid = verify_password(credentials.password, password_hash).await?;
+    let vendor = vendor
+        .filter(|_| is_valid)
+        .ok_or(ApiError::InvalidCredentials)?;
     attempt.record_success(&state.pool).await?;
-
-    let vendor = account.vendor;
-    let token = create_session(&state.pool, vendor.id).await?;
-    Ok(Json(AuthSession { token, vendor }))
+    Ok(Json(create_session(&state.pool, vendor).await?))
 }
 
 /// End the current session and close its sockets.
