@@ -2,13 +2,17 @@ import { taggedApi } from './cacheTags';
 import type {
   ListOrdersApiArg,
   ListStockChangesApiResponse,
+  ListThreadsApiArg,
+  MessagePage,
   NoticePage,
   OrderPage,
+  ThreadPage,
 } from './generated';
 import { getNextStatus } from './orderRules';
 import { type Cursor, cursorPagingOptions } from './paging';
 
 export type OrderFilter = Omit<ListOrdersApiArg, 'cursor' | 'limit'>;
+type ThreadFilter = Omit<ListThreadsApiArg, 'cursor' | 'limit'>;
 
 const PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 100;
@@ -36,6 +40,22 @@ export const api = taggedApi.injectEndpoints({
         params: { cursor, limit: PAGE_SIZE },
       }),
       providesTags: ['Product'],
+    }),
+    listThreadPages: build.infiniteQuery<ThreadPage, ThreadFilter, Cursor>({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ queryArg: filter, pageParam: cursor }) => ({
+        url: '/threads',
+        params: { ...filter, cursor, limit: PAGE_SIZE },
+      }),
+      providesTags: ['Thread'],
+    }),
+    listMessagePages: build.infiniteQuery<MessagePage, string, Cursor>({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ queryArg: threadId, pageParam: cursor }) => ({
+        url: `/threads/${threadId}/messages`,
+        params: { cursor, limit: PAGE_SIZE },
+      }),
+      providesTags: ['Thread'],
     }),
     listNoticePages: build.infiniteQuery<NoticePage, void, Cursor>({
       infiniteQueryOptions: cursorPagingOptions,

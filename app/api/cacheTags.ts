@@ -13,6 +13,18 @@ export const taggedApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getShop: { providesTags: ['Shop'] },
     saveShop: { invalidatesTags: invalidateWhenReachable('Shop') },
+    updateNotificationPrefs: {
+      invalidatesTags: invalidateWhenReachable('Shop'),
+      // A switch moves at the tap, and moves back if the request fails.
+      onQueryStarted: ({ updateNotificationPrefsRequest }, { dispatch, queryFulfilled }): void => {
+        const patch = dispatch(
+          generatedApi.util.updateQueryData('getShop', undefined, (shop) => {
+            Object.assign(shop.notificationPrefs, updateNotificationPrefsRequest);
+          }),
+        );
+        queryFulfilled.catch(patch.undo);
+      },
+    },
     getDashboard: { providesTags: ['Shop', 'Order', 'Product', 'Notice', 'Thread'] },
 
     getReport: { providesTags: ['Shop', 'Order', 'Product'] },
@@ -35,5 +47,13 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     voidPayment: { invalidatesTags: invalidateWhenReachable('Order') },
     refundPayment: { invalidatesTags: invalidateWhenReachable('Order') },
     updateOrderStatus: { invalidatesTags: invalidateWhenReachable('Order', 'Product') },
+
+    getThread: { providesTags: ['Thread'] },
+    updateThread: { invalidatesTags: invalidateWhenReachable('Thread') },
+    createMessage: { invalidatesTags: invalidateWhenReachable('Thread') },
+    markThreadRead: { invalidatesTags: invalidateWhenReachable('Thread') },
+
+    markNoticeRead: { invalidatesTags: invalidateWhenReachable('Notice') },
+    markAllNoticesRead: { invalidatesTags: invalidateWhenReachable('Notice') },
   },
 });

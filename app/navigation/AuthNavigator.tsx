@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ForgotPasswordScreen } from '@/screens/ForgotPassword';
 import { RegisterScreen } from '@/screens/Register';
 import { SignInScreen } from '@/screens/SignIn';
 
@@ -12,6 +13,7 @@ export function AuthNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -12,7 +12,7 @@ import { InquiriesScreen } from '@/screens/Inquiries';
 import { OrdersScreen } from '@/screens/Orders';
 import { ProductsScreen } from '@/screens/Products';
 import { SettingsScreen } from '@/screens/Settings';
-import { selectOrderCounts, useAppSelector } from '@/store';
+import { selectDashboard, selectOrderCounts, useAppSelector } from '@/store';
 
 import { TAB_ICON_SIZE, TabIcon } from './TabIcon';
 import type { TabParamList } from './types';
@@ -24,6 +24,7 @@ export function TabNavigator(): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const pendingCount = useAppSelector((state) => selectOrderCounts(state)?.Pending);
+  const unreadCount = useAppSelector((state) => selectDashboard(state)?.unreadThreadCount);
 
   function getTabOptions(name: keyof TabParamList, count = 0): BottomTabNavigationOptions {
     const title = t(`tabs.${name}`);
@@ -66,7 +67,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Inquiries"
         component={InquiriesScreen}
-        options={getTabOptions('Inquiries')}
+        options={getTabOptions('Inquiries', unreadCount)}
       />
       <Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions('Settings')} />
     </Tab.Navigator>

@@ -3,8 +3,13 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { createNavigationTheme, useAppTheme } from '@/config';
 
-export function ThemedNavigationContainer({ children }: { children: ReactNode }): ReactElement {
+interface ThemedNavigationContainerProps {
+  children: ReactNode;
+  onReady?: () => void;
+}
+
+export function ThemedNavigationContainer(props: ThemedNavigationContainerProps): ReactElement {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  return <NavigationContainer theme={navigationTheme}>{children}</NavigationContainer>;
+  return <NavigationContainer theme={navigationTheme} {...props} />;
 }

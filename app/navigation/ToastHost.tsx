@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { Text, useAnnouncement, useOpenRecord } from '@/components';
+import { Text, useAnnouncement } from '@/components';
 import { radii, sizes, spacing, typography } from '@/config';
 import { hideToast, useAppDispatch, useAppSelector } from '@/store';
 
+import { useOpenNotice } from './useOpenNotice';
+
 const MESSAGE_DURATION_MS = 2_500;
-const LINK_DURATION_MS = 6_000;
+const NOTICE_DURATION_MS = 6_000;
 
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const openRecord = useOpenRecord();
+  const openNotice = useOpenNotice();
   const { current: toast, sequenceNumber } = useAppSelector((state) => state.toast);
   useAnnouncement(toast?.message);
 
@@ -21,19 +23,19 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
 
-  const { message, link } = toast;
+  const { message, notice } = toast;
   return (
     <Snackbar
       key={sequenceNumber}
       visible
       elevation={0}
-      duration={link ? LINK_DURATION_MS : MESSAGE_DURATION_MS}
+      duration={notice ? NOTICE_DURATION_MS : MESSAGE_DURATION_MS}
       onDismiss={() => dispatch(hideToast())}
       action={
-        link && {
+        notice && {
           label: t('common.open'),
           labelStyle: typography.bodyBold,
-          onPress: () => openRecord(link),
+          onPress: () => openNotice(notice),
         }
       }
       wrapperStyle={styles.wrapper}

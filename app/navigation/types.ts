@@ -15,6 +15,7 @@ export type TabParamList = {
 export type StackParamList = {
   SignIn: undefined;
   Register: undefined;
+  ForgotPassword: { email: string };
   Tabs: NavigatorScreenParams<TabParamList>;
   OrderDetail: { orderId: string };
   NewOrder: undefined;
@@ -23,6 +24,11 @@ export type StackParamList = {
   Reports: undefined;
   ProductEditor: { productId?: string; templateProductId?: string };
   StockHistory: { productId: string };
+  Thread: { threadId: string };
+  Notifications: undefined;
+  EditShop: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -58,6 +58,10 @@ export const outboxSlice = createSlice({
     dismissRejection(state, { payload: rejectionId }: PayloadAction<string>) {
       state.rejections = state.rejections.filter(({ id }) => id !== rejectionId);
     },
+    removeVendorEntries(state, { payload: vendorId }: PayloadAction<string>) {
+      state.entries = state.entries.filter((entry) => entry.vendorId !== vendorId);
+      state.rejections = state.rejections.filter((rejection) => rejection.vendorId !== vendorId);
+    },
     countServerError(state, { payload: entryId }: PayloadAction<string>) {
       const entry = state.entries.find(({ id }) => id === entryId);
       if (entry) {
@@ -79,6 +83,7 @@ export const {
   removeEntry,
   rejectEntry,
   dismissRejection,
+  removeVendorEntries,
   countServerError,
   retryOrderEntries,
 } = outboxSlice.actions;

@@ -4,15 +4,19 @@ import { type PersistConfig, persistReducer } from 'redux-persist';
 import { api } from '@/api';
 import type { Services } from '@/services';
 
+import { alertsSlice } from './alertsSlice';
 import { connectionSlice } from './connectionSlice';
 import { outboxSlice } from './outboxSlice';
+import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
 const reducers = {
+  alerts: alertsSlice.reducer,
   api: api.reducer,
   connection: connectionSlice.reducer,
   outbox: outboxSlice.reducer,
+  preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
   toast: toastSlice.reducer,
 };
@@ -36,6 +40,11 @@ export function createRootReducer(
 ): Reducer<RootState> {
   return combineReducers({
     ...reducers,
+    alerts: persistSlice(reducers.alerts, { key: 'alerts', storage: keyValueStorage }),
+    preferences: persistSlice(reducers.preferences, {
+      key: 'preferences',
+      storage: keyValueStorage,
+    }),
     session: persistSlice(reducers.session, {
       key: 'session',
       storage: secureStorage,

@@ -1,14 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** A record that the vendor can open from an alert. */
-export interface RecordLink {
-  type: 'order' | 'product';
-  id: string;
-}
+import type { NoticeLink } from '@/api';
 
 export interface Toast {
   message: string;
-  link?: RecordLink;
+  /** Adds an Open action that leads to the notice's record. */
+  notice?: NoticeLink;
 }
 
 interface ToastState {

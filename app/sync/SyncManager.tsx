@@ -1,22 +1,41 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
+import { api, type Notice } from '@/api';
 import { useServices } from '@/services';
-import { selectToken, useAppSelector, useAppStore } from '@/store';
+import { selectToken, useAppSelector, useAppStore, useFormatter, useShop } from '@/store';
 
+import { alertNotices } from './alertNotices';
 import { startSync } from './startSync';
-import { useNoticeAlerts } from './useNoticeAlerts';
+import { usePushRegistration } from './usePushRegistration';
 
 /** Runs live updates, outbox replay and alerts while it is mounted. */
 export function SyncManager(): null {
   const store = useAppStore();
   const services = useServices();
+  const shop = useShop();
+  const formatter = useFormatter();
   const token = useAppSelector(selectToken);
+  const latestNotices = api.useListNoticePagesInfiniteQuery().data?.pages[0]?.items;
 
-  useEffect(
-    () => (token ? startSync(store, services, token) : undefined),
-    [store, services, token],
+  const handleNotices = useEffectEvent((notices: Notice[]) =>
+    store.dispatch(alertNotices(notices, shop, formatter)),
   );
-  useNoticeAlerts();
+
+  useEffect(() => {
+    if (!token) {
+      return undefined;
+    }
+    return startSync({ store, services, token, onNotice: (notice) => handleNotices([notice]) });
+  }, [store, services, token]);
+
+  // Covers the notices that were created while the socket was down.
+  useEffect(() => {
+    if (latestNotices) {
+      handleNotices(latestNotices);
+    }
+  }, [latestNotices]);
+
+  usePushRegistration();
 
   return null;
 }

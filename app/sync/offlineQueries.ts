@@ -1,4 +1,4 @@
-import { api, ORDER_STATUSES } from '@/api';
+import { api, ORDER_STATUSES, THREAD_STATUSES } from '@/api';
 import type { AppDispatch } from '@/store';
 
 /**
@@ -11,6 +11,9 @@ export function subscribeToOfflineQueries(dispatch: AppDispatch): () => void {
   const subscriptions = [
     ...ORDER_STATUSES.map((status) =>
       dispatch(endpoints.listOrderPages.initiate({ status }, options)),
+    ),
+    ...THREAD_STATUSES.map((status) =>
+      dispatch(endpoints.listThreadPages.initiate({ status }, options)),
     ),
     dispatch(endpoints.getOrderCounts.initiate(undefined, options)),
     dispatch(endpoints.getDashboard.initiate(undefined, options)),

@@ -1,8 +1,12 @@
-import { AppState } from 'react-native';
-
-import { api, CACHE_TAGS, type CacheTag, type LiveEvent } from '@/api';
+import { api, CACHE_TAGS, type CacheTag, type LiveEvent, type Notice } from '@/api';
 import type { Services } from '@/services';
-import { type AppStore, selectIsOffline, setServerReachable } from '@/store';
+import {
+  type AppStore,
+  isAppActive,
+  selectIsOffline,
+  setServerReachable,
+  subscribeToAppState,
+} from '@/store';
 
 import { startLiveConnection } from './liveConnection';
 import { observeStore } from './observeStore';
@@ -22,8 +26,15 @@ const EVENT_TAGS: Record<LiveEvent['type'], readonly CacheTag[]> = {
   pong: [],
 };
 
+interface SyncOptions {
+  store: AppStore;
+  services: Services;
+  token: string;
+  onNotice: (notice: Notice) => void;
+}
+
 /** Keeps the cache and the server in step for one session. Returns a function that stops it. */
-export function startSync(store: AppStore, services: Services, token: string): () => void {
+export function startSync({ store, services, token, onNotice }: SyncOptions): () => void {
   const { dispatch } = store;
   const isOffline = (): boolean => selectIsOffline(store.getState());
 
@@ -40,7 +51,13 @@ export function startSync(store: AppStore, services: Services, token: string): (
   const connection = startLiveConnection({
     serverUrl: services.serverUrl,
     token,
-    onEvent: (event) => invalidator.invalidateTags(EVENT_TAGS[event.type]),
+    onEvent: (event) => {
+      invalidator.invalidateTags(EVENT_TAGS[event.type]);
+      // Android suspends timers and fetch in the background, so an alert cannot wait for a refetch.
+      if (event.type === 'notice' && event.notice) {
+        onNotice(event.notice);
+      }
+    },
     onDisconnect: probeServer,
   });
 
@@ -75,14 +92,14 @@ export function startSync(store: AppStore, services: Services, token: string): (
       dispatch(setServerReachable(false));
     }
   });
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
+  const unsubscribeFromAppState = subscribeToAppState(() => {
+    if (isAppActive()) {
       resumeSync();
     }
   });
 
   return () => {
-    appStateSubscription.remove();
+    unsubscribeFromAppState();
     unsubscribeFromNetwork();
     unsubscribeFromOffline();
     clearInterval(pollTimer);

@@ -11,6 +11,8 @@ import { useRefreshControl } from '../Screen/useRefreshControl';
 import { SectionHeader } from '../SectionHeader';
 import { NextPageIndicator } from './NextPageIndicator';
 
+export { NextPageIndicator };
+
 interface DataListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   /** Undefined until the query has data. */
   items: Item[] | undefined;

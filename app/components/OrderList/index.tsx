@@ -4,17 +4,15 @@ import type { Order, PagedQueryState } from '@/api';
 import { useNow } from '@/store';
 
 import { DataList } from '../DataList';
-import { OrderRow } from '../OrderRow';
+import { OrderRow, type OrderRowProps } from '../OrderRow';
 
 // A scrolled list stays where it is when an order arrives. One at its top shows the new row.
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 8 };
 
-interface OrderListProps {
+interface OrderListProps extends Omit<OrderRowProps, 'order' | 'now'> {
   orders: Order[] | undefined;
   query: PagedQueryState;
   emptyState: ReactElement;
-  showsStatus?: boolean;
-  showsBalance?: boolean;
 }
 
 export function OrderList({

@@ -12,18 +12,20 @@ import { Card } from '../Card';
 import { Row } from '../Layout';
 import { ListItem } from '../ListItem';
 import { PaymentStateBadge, StatusBadge, SyncBadge } from '../OrderBadges';
-import { ProductImage } from '../ProductImage';
+import { OrderImage } from '../ProductImage';
 import { Text } from '../Text';
 
 const IMAGE_SIZE = 48;
 
-interface OrderRowProps {
+export interface OrderRowProps {
   order: Order;
   now: number;
   /** For lists that mix statuses. */
   showsStatus?: boolean;
   /** Shows the amount still to collect or refund in place of the total. */
   showsBalance?: boolean;
+  /** Replaces the default action, which opens the order. */
+  onSelect?: (order: Order) => void;
 }
 
 export const OrderRow = memo(function OrderRow({
@@ -31,6 +33,7 @@ export const OrderRow = memo(function OrderRow({
   now,
   showsStatus,
   showsBalance,
+  onSelect,
 }: OrderRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,15 +46,12 @@ export const OrderRow = memo(function OrderRow({
   return (
     <Card
       style={styles.card}
-      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+      onPress={() =>
+        onSelect ? onSelect(order) : navigation.navigate('OrderDetail', { orderId: order.id })
+      }
     >
       <ListItem
-        leading={
-          <ProductImage
-            url={order.items.find((item) => item.thumbnailUrl)?.thumbnailUrl}
-            size={IMAGE_SIZE}
-          />
-        }
+        leading={<OrderImage order={order} size={IMAGE_SIZE} />}
         title={order.customerName}
         caption={joinCaption(
           `#${order.orderNo}`,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Image } from 'react-native';
 
+import type { Order } from '@/api';
 import { radii, useAppTheme } from '@/config';
 import { useServices } from '@/services';
 
@@ -32,5 +33,18 @@ export function ProductImage({ url, size = 48 }: ProductImageProps): ReactElemen
         backgroundColor: colors.border,
       }}
     />
+  );
+}
+
+/** The first photo among an order's products. */
+export function OrderImage({
+  order,
+  size,
+}: {
+  order: Order | undefined;
+  size: number;
+}): ReactElement {
+  return (
+    <ProductImage url={order?.items.find((item) => item.thumbnailUrl)?.thumbnailUrl} size={size} />
   );
 }

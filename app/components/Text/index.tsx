@@ -7,7 +7,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Left by default, so that a right-to-left name lines up with the rows around it. */
-  align?: 'left' | 'center' | 'right';
+  align?: 'left' | 'center' | 'right' | 'auto';
 }
 
 export function Text({

@@ -58,6 +58,13 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
           navigation.navigate('Tabs', { screen: 'Products', params: { filter: 'lowStock' } })
         }
       />
+      <CountTile
+        icon="message-text-outline"
+        tone="info"
+        label={t('common.unread')}
+        count={dashboard.unreadThreadCount}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Inquiries' })}
+      />
     </Row>
   );
 }

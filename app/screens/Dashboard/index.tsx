@@ -12,6 +12,7 @@ import {
 import { useFormatter, useNow, useShop } from '@/store';
 import { joinCaption } from '@/utils/text';
 
+import { BellButton } from './BellButton';
 import { CountTiles } from './CountTiles';
 import { LatestOrders } from './LatestOrders';
 import { PaymentsCard } from './PaymentsCard';
@@ -46,6 +47,7 @@ export function DashboardScreen(): ReactElement {
         <LargeHeader
           title={t('tabs.Dashboard')}
           caption={joinCaption(shop.name, formatDate(today, 'weekdayDayMonth'))}
+          action={<BellButton unreadCount={dashboard?.unreadNoticeCount ?? 0} />}
         />
       }
     >

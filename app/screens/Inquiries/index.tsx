@@ -1,18 +1,46 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, LargeHeader, ScrollScreen } from '@/components';
+import { api, getPageItems, THREAD_STATUSES, type ThreadStatus } from '@/api';
+import { ChipGroup, DataList, EmptyState, LargeHeader, Screen, ThreadRow } from '@/components';
+import { selectDashboard, useAppSelector, useNow } from '@/store';
 
 export function InquiriesScreen(): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
+  const [status, setStatus] = useState<ThreadStatus>('Open');
+  const query = api.useListThreadPagesInfiniteQuery({ status });
+  const dashboard = useAppSelector(selectDashboard);
 
   return (
-    <ScrollScreen header={<LargeHeader title={t('tabs.Inquiries')} />}>
-      <EmptyState
-        illustration="message-text-outline"
-        title={t('inquiries.empty.Open.title')}
-        message={t('inquiries.empty.Open.message')}
+    <Screen
+      header={
+        <LargeHeader
+          title={t('tabs.Inquiries')}
+          caption={dashboard && t('inquiries.unreadCount', { count: dashboard.unreadThreadCount })}
+        />
+      }
+      toolbar={
+        <ChipGroup
+          options={THREAD_STATUSES.map((value) => ({ value, label: t(`threadStatus.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+    >
+      <DataList
+        key={status}
+        items={getPageItems(query.currentData)}
+        query={query}
+        renderItem={(thread) => <ThreadRow thread={thread} now={now} />}
+        emptyState={
+          <EmptyState
+            illustration="message-text-outline"
+            title={t(`inquiries.empty.${status}.title`)}
+            message={t(`inquiries.empty.${status}.message`)}
+          />
+        }
       />
-    </ScrollScreen>
+    </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { CustomerCard } from './CustomerCard';
 import { ItemsCard } from './ItemsCard';
 import { OrderActions } from './OrderActions';
 import { type OrderSheetName, OrderSheets } from './OrderSheets';
+import { OrderThreads } from './OrderThreads';
 import { PaymentsCard } from './payments/PaymentsCard';
 import { ReceiptCard } from './ReceiptCard';
 import { SyncBanners } from './SyncBanners';
@@ -54,6 +55,7 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
         <ItemsCard order={order} />
         <PaymentsCard order={order} now={now} />
         {order.status !== 'Cancelled' && <ReceiptCard order={order} />}
+        <OrderThreads orderId={order.id} now={now} />
       </ScrollScreen>
       <OrderSheets order={order} openSheet={openSheet} onClose={() => setOpenSheet(null)} />
     </>

@@ -3,12 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { ORDER_STATUSES } from '@/api';
-import { Button, ChipGroup, LargeHeader, Screen, SearchField } from '@/components';
+import {
+  Button,
+  ChipGroup,
+  LargeHeader,
+  OrderSearchResults,
+  Screen,
+  SearchField,
+} from '@/components';
 import type { TabScreenProps } from '@/navigation/types';
 import { selectOrderCounts, useAppSelector, useFormatter } from '@/store';
 
 import { AttentionBanner } from './AttentionBanner';
-import { SearchResults } from './SearchResults';
 import { StatusList } from './StatusList';
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): ReactElement {
@@ -59,7 +65,11 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         </>
       }
     >
-      {search ? <SearchResults search={search} /> : <StatusList key={status} status={status} />}
+      {search ? (
+        <OrderSearchResults search={search} />
+      ) : (
+        <StatusList key={status} status={status} />
+      )}
     </Screen>
   );
 }

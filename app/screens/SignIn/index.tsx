@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { api } from '@/api';
@@ -14,7 +15,9 @@ import {
   emailInputProps,
   FormError,
   FormField,
+  TextButton,
 } from '@/components';
+import { spacing } from '@/config';
 import type { StackScreenProps } from '@/navigation/types';
 import { selectIsSessionExpired, startSession, useAppDispatch, useAppSelector } from '@/store';
 import { createEmailSchema } from '@/utils/fieldSchemas';
@@ -65,8 +68,17 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
         autoComplete="current-password"
         onSubmitEditing={submitForm}
       />
-      <Column />
+      <Column align="flex-end" style={styles.forgotLink}>
+        <TextButton
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      </Column>
       <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submitForm} />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotLink: { marginVertical: -spacing.sm },
+});

@@ -3,17 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
 import { compareNewestFirst, type Order } from '@/api';
-import { EmptyState, OrderList } from '@/components';
+
 import { SEARCH_DELAY_MS } from '@/config';
 import { selectIsOffline, selectOrders, useAppSelector, useOrderList } from '@/store';
 import { createSearch } from '@/utils/search';
+
+import { EmptyState } from '../EmptyState';
+import { OrderList } from '../OrderList';
+
+interface OrderSearchResultsProps {
+  search: string;
+  onSelect?: (order: Order) => void;
+}
 
 function getSearchText(order: Order): string {
   return `#${order.orderNo} ${order.customerName} ${order.customerPhone.replace(/[\s()-]/g, '')}`;
 }
 
 /** Searches all orders on the server, or the cached ones while it is unreachable. */
-export function SearchResults({ search }: { search: string }): ReactElement {
+export function OrderSearchResults({ search, onSelect }: OrderSearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const [debouncedSearch] = useDebounce(search, SEARCH_DELAY_MS);
   const { orders, query } = useOrderList({ search: debouncedSearch });
@@ -30,6 +38,7 @@ export function SearchResults({ search }: { search: string }): ReactElement {
       orders={orders ?? offlineResults}
       query={query}
       showsStatus
+      onSelect={onSelect}
       emptyState={
         <EmptyState
           illustration="magnify"

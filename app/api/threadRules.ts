@@ -1,0 +1,3 @@
+import type { ThreadStatus } from './generated';
+
+export const THREAD_STATUSES: ThreadStatus[] = ['Open', 'Resolved'];
