@@ -87,7 +87,6 @@ mod tests {
     use uuid::Uuid;
 
     use super::*;
-    use crate::money::Currency;
 
     #[test]
     fn formulas_and_numbers_are_escaped() {

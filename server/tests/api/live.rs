@@ -13,17 +13,14 @@ async fn storefront_order_publishes_an_order_event() {
 }
 
 #[tokio::test]
-async fn new_notice_publishes_a_notice_event() {
+async fn notice_event_carries_the_new_notice() {
     let (shop, product_id) = TestShop::spawn_with_product().await;
     let mut socket = shop.open_socket().await;
 
     shop.place_order(&[(product_id, 2)]).await;
 
     let notices = shop.list_notices("newOrder").await;
-    assert_eq!(
-        socket.wait_for_event("notice").await["id"],
-        notices[0]["id"]
-    );
+    assert_eq!(socket.wait_for_event("notice").await["notice"], notices[0]);
 }
 
 #[tokio::test]

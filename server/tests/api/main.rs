@@ -1,6 +1,8 @@
 //! Integration tests. They form one binary so that the server is linked once.
 
+mod account_deletion;
 mod auth;
+mod cleanup;
 mod compression;
 mod concurrency;
 mod dashboard;
@@ -9,11 +11,18 @@ mod health;
 mod image_processing;
 mod invariants;
 mod live;
+mod mail_queue;
 mod manual_orders;
+mod messages;
+mod notice_read_state;
 mod notices;
+mod notification_settings;
 mod order_list;
 mod order_stock;
+mod order_summary;
 mod order_transitions;
+mod password_change;
+mod password_reset;
 mod payment_history;
 mod payment_reversals;
 mod payments;
@@ -32,4 +41,5 @@ mod stock_forecast;
 mod storefront_orders;
 mod storefront_role;
 mod support;
+mod threads;
 mod throttling;

@@ -51,9 +51,11 @@ fn extract_sql_blocks(markdown: &str) -> Vec<&str> {
 async fn each_documented_example_reads_or_writes_a_row() {
     let (shop, product_id) = TestShop::spawn_with_product().await;
     let order_id = shop.place_order(&[(product_id, 2)]).await;
+    let thread_id = shop.insert_thread().await;
     let documentation = DOCUMENTATION
         .replace(":'shop_id'", &format!("'{}'", shop.id))
         .replace(":'product_id'", &format!("'{product_id}'"))
+        .replace(":'thread_id'", &format!("'{thread_id}'"))
         .replace(":'order_id'", &format!("'{order_id}'"));
     let examples = extract_sql_blocks(&documentation);
     let mut transaction = begin_as_storefront(&shop).await;

@@ -1,8 +1,9 @@
-use std::{future::pending, net::SocketAddr};
+use std::{future::pending, net::SocketAddr, sync::Arc};
 
-use anjeer_server::{Config, Server};
+use anjeer_server::{AppState, Config, Job, Server};
 use clap::Parser;
-use sqlx::{PgPool, postgres::PgPoolOptions};
+use serde_json::json;
+use sqlx::{AssertSqlSafe, PgPool, postgres::PgPoolOptions};
 use tempfile::TempDir;
 
 use super::{
@@ -10,9 +11,10 @@ use super::{
     database::TestDatabase,
     factories::{PASSWORD, build_credentials},
     polling::wait_until,
+    smtp::FakeSmtpServer,
 };
 
-/// The real server on a free port, with a database of its own.
+/// The real server on a free port, with a database, image directory and SMTP server of its own.
 pub struct TestApp {
     pub address: SocketAddr,
     /// Sends no token.
@@ -20,21 +22,32 @@ pub struct TestApp {
     pub pool: PgPool,
     pub database: TestDatabase,
     pub image_directory: TempDir,
+    pub smtp: Arc<FakeSmtpServer>,
+    state: AppState,
 }
 
 impl TestApp {
     pub async fn spawn() -> Self {
+        Self::spawn_with_config(|_| {}).await
+    }
+
+    pub async fn spawn_with_config(edit_config: impl FnOnce(&mut Config)) -> Self {
         let database = TestDatabase::create().await;
         let image_directory = TempDir::new().unwrap();
-        let config = Config::parse_from([
+        let smtp = FakeSmtpServer::spawn().await;
+        let mut config = Config::parse_from([
             "anjeer-server",
             "--bind-address=127.0.0.1:0",
             "--database-pool-size=4",
             &format!("--database-url={}", database.url),
             &format!("--image-directory={}", image_directory.path().display()),
+            &format!("--smtp-url={}", smtp.url),
         ]);
+        edit_config(&mut config);
+
         let server = Server::bind(&config).await.unwrap();
         let address = server.local_addr().unwrap();
+        let state = server.state.clone();
         tokio::spawn(server.run_until(pending()));
 
         let pool = PgPoolOptions::new()
@@ -47,6 +60,8 @@ impl TestApp {
             pool,
             database,
             image_directory,
+            smtp,
+            state,
         }
     }
 
@@ -61,14 +76,37 @@ impl TestApp {
             .await
     }
 
+    pub async fn request_password_reset(&self, email: &str) -> TestResponse {
+        let request = json!({"email": email});
+        self.api.post("/auth/password-reset", request).await
+    }
+
     /// Creates a client that sends the token in `auth_response`.
     pub fn create_client(&self, auth_response: TestResponse) -> ApiClient {
         let session = auth_response.expect_success();
         ApiClient::new(self.address, session["token"].as_str())
     }
 
+    pub async fn run_job(&self, job: Job) {
+        job.run(&self.state).await.unwrap();
+    }
+
+    /// Waits until the mail queue is empty and returns the messages that were sent.
+    pub async fn flush_mail(&self) -> Vec<String> {
+        self.run_job(Job::SendMail).await;
+        wait_until(async || self.count_rows("mail_queue").await == 0).await;
+        self.smtp.get_messages()
+    }
+
     pub async fn execute_sql(&self, sql: &'static str) {
         sqlx::raw_sql(sql).execute(&self.pool).await.unwrap();
+    }
+
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {table}")))
+            .fetch_one(&self.pool)
+            .await
+            .unwrap()
     }
 
     pub async fn assert_invariants(&self) {

@@ -7,6 +7,7 @@ use super::json::merge_json;
 
 pub const EMAIL: &str = "asha@example.com";
 pub const PASSWORD: &str = "correct horse";
+pub const NEW_PASSWORD: &str = "battery staple";
 
 pub fn build_credentials(email: &str, password: &str) -> Value {
     json!({"email": email, "password": password})

@@ -61,4 +61,16 @@ impl TestShop {
         assert_eq!(socket.receive_event().await, json!({"type": "resync"}));
         socket
     }
+
+    /// Returns all events published so far. Saving the shop adds a last event that marks the end.
+    pub async fn drain_events(&self, socket: &mut TestSocket) -> Value {
+        self.put_shop(json!({})).await.expect_success();
+        let mut events = Vec::new();
+        loop {
+            match socket.receive_event().await {
+                event if event["type"] == "shop" => return events.into(),
+                event => events.push(event),
+            }
+        }
+    }
 }
