@@ -6,14 +6,18 @@ import type {
   CreateProductRequest,
   CreateStockChangeRequest,
   Credentials,
+  MarkThreadReadRequest,
   NoticePage,
   Order,
+  OrderPage,
   Product,
   ProductList,
   SaveShopRequest,
   Shop,
+  Thread,
   UpdateOrderStatusRequest,
   UpdateProductRequest,
+  UpdateThreadRequest,
   VoidPaymentRequest,
 } from '@/api/generated';
 
@@ -59,6 +63,10 @@ export class ApiClient {
     return this.sendRequest('POST', `/products/${productId}/stock-changes`, request);
   }
 
+  listOrders(): Promise<OrderPage> {
+    return this.sendRequest('GET', '/orders');
+  }
+
   getOrder(orderId: string): Promise<Order> {
     return this.sendRequest('GET', `/orders/${orderId}`);
   }
@@ -77,6 +85,18 @@ export class ApiClient {
 
   refundPayment(paymentId: string): Promise<Order> {
     return this.sendRequest('POST', `/payments/${paymentId}/refund`);
+  }
+
+  getThread(threadId: string): Promise<Thread> {
+    return this.sendRequest('GET', `/threads/${threadId}`);
+  }
+
+  updateThread(threadId: string, request: UpdateThreadRequest): Promise<Thread> {
+    return this.sendRequest('PATCH', `/threads/${threadId}`, request);
+  }
+
+  markThreadRead(threadId: string, request: MarkThreadReadRequest): Promise<Thread> {
+    return this.sendRequest('POST', `/threads/${threadId}/read`, request);
   }
 
   listNotices(): Promise<NoticePage> {

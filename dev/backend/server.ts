@@ -12,6 +12,7 @@ const STARTUP_TIMEOUT_MS = 30_000;
 export interface ServerSettings {
   databaseUrl: string;
   imageDirectory: string;
+  smtpUrl?: string;
 }
 
 export interface RunningServer {
@@ -39,11 +40,13 @@ export async function prepareServerBinary(): Promise<string> {
 export function getServerEnvironment(
   settings: ServerSettings,
   port: number,
-): Record<string, string> {
+): Record<string, string | undefined> {
   return {
     BIND_ADDRESS: `127.0.0.1:${port}`,
     DATABASE_URL: settings.databaseUrl,
     IMAGE_DIRECTORY: settings.imageDirectory,
+    SMTP_URL: settings.smtpUrl,
+    MAIL_FROM: settings.smtpUrl && 'Anjeer <anjeer@example.com>',
   };
 }
 

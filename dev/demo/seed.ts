@@ -1,9 +1,11 @@
 import type { Client } from 'pg';
 
 import { ApiClient } from '../backend/apiClient';
+import { backdateNotices } from './backdateNotices';
 import { planDemoShop } from './plan';
 import { seedOrders } from './seedOrders';
 import { seedProducts, seedStockChanges } from './seedProducts';
+import { seedThreads } from './seedThreads';
 import { DEMO_CREDENTIALS, DEMO_SHOP } from './shop';
 
 export async function findDemoShopId(database: Client): Promise<string | undefined> {
@@ -22,10 +24,13 @@ export async function seedDemoShop(serverUrl: string, database: Client): Promise
   const api = new ApiClient(serverUrl);
   await api.registerVendor(DEMO_CREDENTIALS);
   const shop = await api.saveShop(DEMO_SHOP);
-  const plan = planDemoShop(new Date());
+  const now = new Date();
+  const plan = planDemoShop(now);
   const context = { api, database, shopId: shop.id, products: await seedProducts(api, plan) };
   for (const batch of plan.batches) {
     await seedStockChanges(context, batch);
     await seedOrders(context, batch.orders);
   }
+  await seedThreads(context, now);
+  await backdateNotices(context, now);
 }

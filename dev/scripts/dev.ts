@@ -2,6 +2,7 @@ import { concurrently } from 'concurrently';
 
 import { DEV_DATABASE_URL, ROOT_DIRECTORY } from '../backend/config';
 import { createDatabaseIfMissing } from '../backend/database';
+import { type Mail, startMailSink } from '../backend/mailSink';
 import { getServerEnvironment, prepareServerBinary, waitForPorts } from '../backend/server';
 import { DEMO_CREDENTIALS } from '../demo/shop';
 import { DEV_SERVER_SETTINGS, prepareDevDatabase } from './prepareDevDatabase';
@@ -12,13 +13,13 @@ const METRO_PORT = 8081;
 const PREVIEW_PORT = 5173;
 
 /** Runs the server, Metro and the preview until one of them exits, then stops the others. */
-async function runProcesses(binaryPath: string): Promise<void> {
+async function runProcesses(binaryPath: string, smtpUrl: string): Promise<void> {
   const { result } = concurrently(
     [
       {
         name: 'server',
         command: `"${binaryPath}"`,
-        env: getServerEnvironment(DEV_SERVER_SETTINGS, SERVER_PORT),
+        env: getServerEnvironment({ ...DEV_SERVER_SETTINGS, smtpUrl }, SERVER_PORT),
       },
       { name: 'metro', command: `npm run --silent start -- --port ${METRO_PORT}` },
       {
@@ -45,9 +46,18 @@ async function printAddresses(): Promise<void> {
 `);
 }
 
+function printMail({ recipients, subject, text }: Mail): void {
+  console.log(`\n[mail] To: ${recipients.join(', ')}\n[mail] Subject: ${subject}\n\n${text}`);
+}
+
 runScript(async () => {
   await createDatabaseIfMissing(DEV_DATABASE_URL);
   const binaryPath = await prepareServerBinary();
   await prepareDevDatabase(binaryPath);
-  await Promise.all([runProcesses(binaryPath), printAddresses().catch(console.error)]);
+  const mailSink = await startMailSink(printMail);
+  await Promise.all([
+    runProcesses(binaryPath, mailSink.url),
+    printAddresses().catch(console.error),
+  ]);
+  await mailSink.stop();
 });

@@ -1,6 +1,6 @@
 import type { Client, QueryResultRow } from 'pg';
 
-import type { PaymentMethod } from '@/api/generated';
+import type { MessageSender, PaymentMethod } from '@/api/generated';
 
 export interface Customer {
   name: string;
@@ -32,6 +32,20 @@ export interface StorefrontPayment {
   reference?: string;
   /** Set only when seeding history; a storefront leaves it to the database. */
   receivedAt?: Date;
+}
+
+export interface StorefrontThread {
+  shopId: string;
+  customerName: string;
+  orderId?: string;
+}
+
+export interface StorefrontMessage {
+  threadId: string;
+  text: string;
+  /** Like `sentAt`, set only when seeding history. */
+  from?: MessageSender;
+  sentAt?: Date;
 }
 
 interface UnpaidOrder {
@@ -89,6 +103,29 @@ export function insertPayment(
       payment.reference,
       payment.receivedAt,
     ],
+  );
+}
+
+export function insertThread(database: Client, thread: StorefrontThread): Promise<{ id: string }> {
+  return insertRow(
+    database,
+    `INSERT INTO inquiry_threads (shop_id, customer_name, order_id)
+     VALUES ($1, $2, $3)
+     RETURNING id`,
+    [thread.shopId, thread.customerName, thread.orderId],
+  );
+}
+
+export function insertMessage(
+  database: Client,
+  message: StorefrontMessage,
+): Promise<{ id: string }> {
+  return insertRow(
+    database,
+    `INSERT INTO inquiry_messages (thread_id, text, sender, sent_at)
+     VALUES ($1, $2, $3, coalesce($4, now()))
+     RETURNING id`,
+    [message.threadId, message.text, message.from ?? 'customer', message.sentAt],
   );
 }
 

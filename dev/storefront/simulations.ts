@@ -5,10 +5,19 @@ import { CUSTOMERS } from '../demo/customers';
 import { DELIVERY_FEE_MINOR } from '../demo/shop';
 import {
   findNewestUnpaidOrder,
+  insertMessage,
   insertOrder,
   insertPayment,
+  insertThread,
   listAvailableProductIds,
 } from './contract';
+
+const QUESTIONS = [
+  'Do you deliver on Sundays?',
+  'Can you pack a gift box for about ₹2,000?',
+  'Are the pistachios available unsalted?',
+  'When will pumpkin seeds be back in stock?',
+];
 
 /** Acts as a random customer of the shop, and returns a line that describes the result. */
 type Simulation = (database: Client, shopId: string) => Promise<string>;
@@ -45,7 +54,16 @@ async function simulatePayment(database: Client, shopId: string): Promise<string
   return `The balance of order #${order.orderNo} was paid.`;
 }
 
+async function simulateInquiry(database: Client, shopId: string): Promise<string> {
+  const customerName = random.helpers.objectValue(CUSTOMERS).name;
+  const question = random.helpers.arrayElement(QUESTIONS);
+  const thread = await insertThread(database, { shopId, customerName });
+  await insertMessage(database, { threadId: thread.id, text: question });
+  return `${customerName} asked: ${question}`;
+}
+
 export const SIMULATIONS = new Map<string, Simulation>([
   ['order', simulateOrder],
   ['payment', simulatePayment],
+  ['inquiry', simulateInquiry],
 ]);

@@ -1,6 +1,6 @@
-type StackVariable = 'E2E_DATABASE_URL' | 'E2E_PREVIEW_URL' | 'SERVER_URL';
+type StackVariable = 'E2E_DATABASE_URL' | 'E2E_DIRECTORY' | 'E2E_PREVIEW_URL' | 'SERVER_URL';
 
-/** Reads an address that the global set-up passed to the workers. */
+/** Reads a value that the global set-up passed to the workers. */
 export function getStackVariable(name: StackVariable): string {
   const value = process.env[name];
   if (!value) {

@@ -6,9 +6,11 @@ import { build, type InlineConfig, preview } from 'vite';
 
 import { ROOT_DIRECTORY } from '../../dev/backend/config';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/backend/database';
+import { startMailSink } from '../../dev/backend/mailSink';
 import { prepareServerBinary, startServer } from '../../dev/backend/server';
+import { storeMail } from './mail';
 
-/** Starts the server and the built preview on free ports and a temporary database. */
+/** Starts the server, a mail sink and the built preview on free ports and a temporary database. */
 export default async function startStack(): Promise<() => Promise<void>> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'anjeer-e2e-'));
   const viteConfig: InlineConfig = {
@@ -21,7 +23,13 @@ export default async function startStack(): Promise<() => Promise<void>> {
 
   const databaseUrl = await createTemporaryDatabase();
   const imageDirectory = path.join(temporaryDirectory, 'images');
-  const server = await startServer(binaryPath, { databaseUrl, imageDirectory });
+  const mailSink = await startMailSink(storeMail);
+  const server = await startServer(binaryPath, {
+    databaseUrl,
+    imageDirectory,
+    smtpUrl: mailSink.url,
+  });
+  process.env.E2E_DIRECTORY = temporaryDirectory;
   process.env.E2E_DATABASE_URL = databaseUrl;
   process.env.SERVER_URL = server.url;
 
@@ -33,6 +41,7 @@ export default async function startStack(): Promise<() => Promise<void>> {
   return async () => {
     await previewServer.close();
     await server.stop();
+    await mailSink.stop();
     await dropDatabase(databaseUrl);
     await rm(temporaryDirectory, { recursive: true });
   };
