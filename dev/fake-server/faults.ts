@@ -29,6 +29,14 @@ export class Faults {
     this.intercept(route, (_request, response) => response.status(status).json(body));
   }
 
+  /** Lets the route do its work, but closes the connection before it can answer. */
+  dropResponse(route: Route): void {
+    this.intercept(route, (request, _response, next) => {
+      request.socket.destroy();
+      next();
+    });
+  }
+
   clear(): void {
     this.router = Router();
     this.delayedRequests.splice(0).forEach((resume) => resume());

@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { sendHttpError } from './errors';
 import { Faults } from './faults';
 import { attachLiveServer, type LiveServer } from './live';
+import { createAccountRouter, createPasswordResetRouter } from './routes/account';
 import { createAuthRouter } from './routes/auth';
 import { createDashboardRouter } from './routes/dashboard';
 import { createImagesRouter } from './routes/images';
@@ -17,6 +18,7 @@ import { createProductsRouter } from './routes/products';
 import { createReportsRouter } from './routes/reports';
 import { createShopRouter } from './routes/shop';
 import { createStockRouter } from './routes/stock';
+import { createThreadsRouter } from './routes/threads';
 import type { FakeServerState } from './state';
 
 export interface FakeServer {
@@ -32,7 +34,9 @@ export async function startFakeServer(state: FakeServerState): Promise<FakeServe
   const faults = new Faults();
   const httpServer = express()
     .use(express.json(), faults.middleware)
+    .use(createPasswordResetRouter(state))
     .use(createAuthRouter(state))
+    .use(createAccountRouter(state))
     .use(createShopRouter(state))
     .use(createProductsRouter(state))
     .use(createImagesRouter(state))
@@ -44,6 +48,7 @@ export async function startFakeServer(state: FakeServerState): Promise<FakeServe
     .use(createDashboardRouter(state))
     .use(createReportsRouter(state))
     .use(createNoticesRouter(state))
+    .use(createThreadsRouter(state))
     .use(sendHttpError)
     .listen(0, '127.0.0.1');
   const live = attachLiveServer(httpServer, state);
@@ -55,7 +60,7 @@ export async function startFakeServer(state: FakeServerState): Promise<FakeServe
     faults,
     live,
     async stop() {
-      live.close();
+      live.dropConnections();
       httpServer.close().closeAllConnections();
       await once(httpServer, 'close');
     },

@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { type WebSocket, WebSocketServer } from 'ws';
 
-import type { LiveEvent } from '@/api/generated';
+import type { LiveEvent, Notice } from '@/api/generated';
 
 import type { FakeServerState } from './state';
 
@@ -9,7 +9,9 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 export interface LiveServer {
   publishEvent(event: LiveEvent): void;
-  close(): void;
+  /** Stores a new notice and announces it. */
+  publishNotice(notice: Notice): void;
+  dropConnections(): void;
 }
 
 function sendEvent(socket: WebSocket, event: LiveEvent): void {
@@ -31,11 +33,16 @@ export function attachLiveServer(httpServer: Server, state: FakeServerState): Li
     });
   });
 
+  function publishEvent(event: LiveEvent): void {
+    server.clients.forEach((socket) => sendEvent(socket, event));
+  }
+
   return {
-    publishEvent: (event) => server.clients.forEach((socket) => sendEvent(socket, event)),
-    close() {
-      server.clients.forEach((socket) => socket.terminate());
-      server.close();
+    publishEvent,
+    publishNotice(notice) {
+      state.notices.unshift({ ...notice });
+      publishEvent({ type: 'notice', id: notice.id, notice });
     },
+    dropConnections: () => server.clients.forEach((socket) => socket.terminate()),
   };
 }

@@ -1,4 +1,14 @@
-import type { Notice, Order, Product, Report, Shop, StockChange, Vendor } from '@/api/generated';
+import type {
+  Message,
+  Notice,
+  Order,
+  Product,
+  Report,
+  Shop,
+  StockChange,
+  Thread,
+  Vendor,
+} from '@/api/generated';
 
 /** One vendor's records. Tests arrange and inspect them directly. */
 export interface FakeServerState {
@@ -11,6 +21,9 @@ export interface FakeServerState {
   stockChanges: StockChange[];
   orders: Order[];
   notices: Notice[];
+  threads: Thread[];
+  /** Newest first. */
+  messages: Message[];
   /** Served as they are: period arithmetic belongs to the real server. */
   reports: Report[];
   /** Lets a paging test work with a few records. */

@@ -47,6 +47,7 @@ export function buildShop(overrides: Partial<Shop> = {}): Shop {
     currencyLocked: false,
     timeZone: 'Asia/Kolkata',
     defaultLowStock: 5,
+    notificationPrefs: { newOrder: true, payment: true, lowStock: true, inquiry: true },
     createdAt: CREATED_AT,
     ...overrides,
   };
@@ -165,15 +166,16 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
   };
 }
 
-export function buildNewOrderNotice(order: Order): Notice {
+export function buildNotice(overrides: Partial<Notice> = {}): Notice {
   return {
     id: randomUUID(),
     type: 'newOrder',
-    refId: order.id,
-    text: `New order #${order.orderNo}`,
-    detail: order.customerName,
-    amountMinor: order.totalMinor,
+    refId: randomUUID(),
+    text: 'New order #1048',
+    detail: 'Meera Nair',
+    amountMinor: null,
     read: false,
-    createdAt: new Date().toISOString(),
+    createdAt: CREATED_AT,
+    ...overrides,
   };
 }

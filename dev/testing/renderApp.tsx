@@ -55,6 +55,8 @@ export async function renderApp({
     stockChanges: [],
     orders: [],
     notices: [],
+    threads: [],
+    messages: [],
     reports: [buildReport()],
     // The server changes its records in place, and tests share theirs.
     ...structuredClone(state),

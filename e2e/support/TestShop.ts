@@ -4,7 +4,13 @@ import type { CreateProductRequest, Credentials, OrderStatus, Product } from '@/
 
 import type { ApiClient } from '../../dev/backend/apiClient';
 import { CUSTOMERS } from '../../dev/demo/customers';
-import { type InsertedOrder, insertOrder, insertPayment } from '../../dev/storefront/contract';
+import {
+  type InsertedOrder,
+  insertMessage,
+  insertOrder,
+  insertPayment,
+  insertThread,
+} from '../../dev/storefront/contract';
 
 /** Arranges one test's shop without the UI. */
 export class TestShop {
@@ -60,6 +66,16 @@ export class TestShop {
       amountMinor,
       method: 'card',
     });
+  }
+
+  /** Inserts Meera Nair's thread with one message as the storefront would, and returns its id. */
+  async askQuestion(text: string): Promise<string> {
+    const { id } = await insertThread(this.database, {
+      shopId: this.id,
+      customerName: CUSTOMERS.meera.name,
+    });
+    await insertMessage(this.database, { threadId: id, text });
+    return id;
   }
 
   async revokeSessions(): Promise<void> {

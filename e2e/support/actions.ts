@@ -106,6 +106,11 @@ export async function deleteProduct(page: Page, name: string): Promise<void> {
   await getButton(page, 'Delete').click();
 }
 
+export async function openThread(page: Page, customerName: string): Promise<void> {
+  await openTab(page, 'Inquiries');
+  await page.getByRole('button', { name: customerName }).click();
+}
+
 export async function goBack(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
-  buildNewOrderNotice,
+  buildNotice,
   buildOrder,
   fillFields,
   pressButton,
@@ -132,11 +132,9 @@ it('fills in a recent courier', async () => {
 it('confirms only the order whose toast was tapped while another was open', async () => {
   const openOrder = buildOrder({ orderNo: 41 });
   const newOrder = buildOrder({ orderNo: 42 });
-  const notice = buildNewOrderNotice(newOrder);
   const { server } = await renderOrderDetail(openOrder);
   server.state.orders.push(newOrder);
-  server.state.notices.push(notice);
-  server.live.publishEvent({ type: 'notice', id: notice.id });
+  server.live.publishNotice(buildNotice({ refId: newOrder.id }));
 
   await pressButton('Open');
   await screen.findByRole('heading', { name: 'Order #42' });

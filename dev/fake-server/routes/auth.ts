@@ -6,7 +6,7 @@ import type { AuthSession, Credentials } from '@/api/generated';
 import { HttpError } from '../errors';
 import type { FakeServerState } from '../state';
 
-function startSession(state: FakeServerState): AuthSession {
+export function startSession(state: FakeServerState): AuthSession {
   state.sessionToken = randomUUID();
   return { token: state.sessionToken, vendor: state.vendor };
 }

@@ -15,6 +15,8 @@ function getDashboard(state: FakeServerState): Dashboard {
     todayRevenueMinor: deliveredOrders.reduce((sum, order) => sum + order.totalMinor, 0),
     todayOrderCount: deliveredOrders.length,
     revenueBuckets: [],
+    unreadThreadCount: state.threads.filter((thread) => thread.unreadForVendor > 0).length,
+    unreadNoticeCount: state.notices.filter((notice) => !notice.read).length,
     productCount: products.length,
     lowStockCount: products.filter((product) => product.stockPacks <= product.lowStockThreshold)
       .length,

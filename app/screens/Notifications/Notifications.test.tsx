@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildNotice,
+  buildOrder,
+  buildProduct,
+  buildThread,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing';
+
+const RECORDS = {
+  orders: [buildOrder({ id: 'order' })],
+  products: [buildProduct({ id: 'product' })],
+  threads: [buildThread({ id: 'thread' })],
+};
+
+async function openNotice(notice) {
+  await renderApp({ ...RECORDS, notices: [notice] });
+  await pressButton('Notifications, 1 unread');
+  await pressButton(notice.detail);
+}
+
+it.each([
+  ['newOrder', 'order', 'Order #1048'],
+  ['payment', 'order', 'Order #1048'],
+  ['lowStock', 'product', 'Edit product'],
+  ['inquiry', 'thread', 'Meera Nair'],
+] as const)('opens a %s notice’s %s', async (type, refId, expectedHeading) => {
+  await openNotice(buildNotice({ type, refId }));
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
+it.each(['newOrder', 'lowStock', 'inquiry'] as const)(
+  'says when a %s notice’s record is gone',
+  async (type) => {
+    await openNotice(buildNotice({ type, refId: 'deleted' }));
+
+    expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+  },
+);
+
+it('marks an opened notice read', async () => {
+  await openNotice(buildNotice({ refId: 'order' }));
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+it('marks all notices read', async () => {
+  await renderApp({ notices: [buildNotice(), buildNotice()] });
+  await pressButton('Notifications, 2 unread');
+
+  await pressButton('Mark all read');
+
+  expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+});
