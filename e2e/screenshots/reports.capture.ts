@@ -30,3 +30,8 @@ captureDemoScreen('reports-bottom', async (page) => {
 captureDemoScreen('reports-empty', (page) =>
   openReportAt(page, 'Day', format(subMonths(new Date(), 4), 'yyyy-MM-dd')),
 );
+
+captureDemoScreen('reports-export-sheet', async (page) => {
+  await openReport(page, 'Month');
+  await getButton(page, 'Export').click();
+});
