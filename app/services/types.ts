@@ -151,6 +151,8 @@ export interface Services {
   sharing: SharingService;
   datePicker: DatePickerViews;
   hideSplashScreen: () => Promise<void>;
+  /** Makes the system's own views, such as pickers and the keyboard, follow the app's theme. */
+  setNativeAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   /** A map with a movable pin that fills its parent; null when the build has no map provider. */
   PinMap: ComponentType<PinMapProps> | null;
 }

@@ -38,6 +38,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     sharing: createFakeSharing(),
     datePicker: { Calendar: FakeCalendar },
     hideSplashScreen: () => Promise.resolve(),
+    setNativeAppearance: () => undefined,
     PinMap: FakePinMap,
     ...overrides,
   };

@@ -1,5 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { darkPalette } from '@/config';
+
+import { createFakePush, SETTINGS_URL } from '../../../dev/fakes';
 import {
   buildOrder,
   openTab,
@@ -30,4 +33,60 @@ it('warns about queued changes before signing out', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText(/1 change hasn’t been sent yet/)).toBeOnTheScreen();
+});
+
+it('saves a toggle without changing the others', async () => {
+  const { server } = await renderApp();
+  await openTab('Settings');
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Low stock' }));
+
+  await waitFor(() =>
+    expect(server.state.shop.notificationPrefs).toEqual({
+      newOrder: true,
+      payment: true,
+      lowStock: false,
+      inquiry: true,
+    }),
+  );
+});
+
+it('restores a toggle that could not be saved', async () => {
+  await renderApp({ setUpFaults: (faults) => faults.fail('PATCH /shop/notification-prefs', 503) });
+  await openTab('Settings');
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Low stock' }));
+
+  await screen.findByText(/This needs a connection/);
+  expect(screen.getByRole('switch', { name: 'Low stock' })).toBeChecked();
+});
+
+it('links to the phone’s settings when notifications are denied', async () => {
+  const { services } = await renderApp({ services: { push: createFakePush('denied') } });
+  await openTab('Settings');
+
+  await pressButton('Turn on');
+
+  expect(services.links.openedUrls).toEqual([SETTINGS_URL]);
+});
+
+it('requests the notification permission when it is undetermined', async () => {
+  const { services } = await renderApp({ services: { push: createFakePush('undetermined') } });
+  await openTab('Settings');
+
+  await pressButton('Turn on');
+
+  expect(await services.push.getPermission()).toBe('granted');
+});
+
+it('applies the dark appearance', async () => {
+  await renderApp();
+  await openTab('Settings');
+
+  await pressButton(/Appearance/);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({
+    color: darkPalette.text,
+  });
 });

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
 import { version } from '../../../package.json';
@@ -32,5 +32,7 @@ export const nativeServices: Services = {
   sharing,
   datePicker,
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  setNativeAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   PinMap: hasMapProvider ? PinMap : null,
 };
