@@ -17,10 +17,6 @@ export function alertNotices(notices: Notice[], shop: Shop, formatter: Formatter
   return (dispatch, getState, { services }) => {
     const seenIds = selectSeenNoticeIds(getState());
     dispatch(markNoticesSeen(notices.map((notice) => notice.id)));
-    // The first notices of a session predate it.
-    if (seenIds === null) {
-      return;
-    }
 
     const newNotices = notices.filter(
       ({ id, type, read }) => !read && shop.notificationPrefs[type] && !seenIds.includes(id),

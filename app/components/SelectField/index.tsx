@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { QueryState } from '@/api';
 import { radii, sizes, spacing, useAppTheme } from '@/config';
@@ -36,6 +36,9 @@ export function SelectField({
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
 
+  // A locked value must stay readable, which Touchable's disabled state is not.
+  const Control = isLocked ? Pressable : Touchable;
+
   function selectOption(id: string): void {
     onChange(id);
     setIsOpen(false);
@@ -44,8 +47,9 @@ export function SelectField({
   return (
     <>
       <Field {...fieldProps}>
-        <Touchable
+        <Control
           aria-label={`${fieldProps.label}, ${selectedLabel}`}
+          role="button"
           disabled={isLocked}
           onPress={() => setIsOpen(true)}
           style={[styles.control, { backgroundColor: colors.card }]}
@@ -54,7 +58,7 @@ export function SelectField({
             {selectedLabel}
           </Text>
           <Icon name={isLocked ? 'lock-outline' : 'chevron-down'} color="secondaryText" />
-        </Touchable>
+        </Control>
       </Field>
       <Sheet isVisible={isOpen} title={fieldProps.label} onClose={() => setIsOpen(false)}>
         <OptionList
