@@ -26,3 +26,25 @@ $$;
 
 CREATE TRIGGER mark_product_updated AFTER INSERT OR UPDATE OR DELETE ON product_images
 FOR EACH ROW EXECUTE FUNCTION mark_product_updated();
+
+-- Images whose files may exist without a product_images row: uploads in progress, and removed
+-- images. Cleanup deletes only these, so it never touches a file that this database does not know.
+CREATE TABLE orphaned_images (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE FUNCTION track_orphaned_image() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    IF TG_OP = 'DELETE' THEN
+        INSERT INTO orphaned_images (id) VALUES (OLD.id);
+    ELSE
+        DELETE FROM orphaned_images WHERE id = NEW.id;
+    END IF;
+    RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER track_orphaned_image AFTER INSERT OR DELETE ON product_images
+FOR EACH ROW EXECUTE FUNCTION track_orphaned_image();

@@ -17,6 +17,7 @@ use super::{
 use crate::{
     error::{ApiError, ApiResult},
     http::{error_response::ErrorBody, extract::ValidatedJson},
+    images::delete_orphans,
     state::AppState,
 };
 
@@ -136,6 +137,6 @@ async fn delete_account(
     let image_ids = delete_account_rows(&mut transaction, &vendor).await?;
     transaction.commit().await?;
 
-    state.image_storage.delete_images(&image_ids).await;
+    delete_orphans(&state, &image_ids).await;
     Ok(StatusCode::NO_CONTENT)
 }

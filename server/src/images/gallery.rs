@@ -11,17 +11,17 @@ use crate::{
 
 const MAX_IMAGES_PER_PRODUCT: usize = 5;
 
-/// Returns false, and appends nothing, when `idempotency_key` repeats an earlier upload.
+/// Appends nothing when `idempotency_key` repeats an earlier upload.
 pub async fn append_image(
     connection: &mut PgConnection,
     shop_id: Uuid,
     product_id: Uuid,
     image_id: Uuid,
     idempotency_key: Option<&str>,
-) -> ApiResult<bool> {
+) -> ApiResult<()> {
     lock_product(connection, shop_id, product_id).await?;
     if queries::is_idempotency_key_used(connection, product_id, idempotency_key).await? {
-        return Ok(false);
+        return Ok(());
     }
     let image_ids = queries::list_image_ids(connection, product_id).await?;
     if image_ids.len() >= MAX_IMAGES_PER_PRODUCT {
@@ -30,7 +30,7 @@ pub async fn append_image(
         });
     }
     queries::insert_image(connection, product_id, image_id, idempotency_key).await?;
-    Ok(true)
+    Ok(())
 }
 
 pub async fn reorder_images(
@@ -51,13 +51,12 @@ pub async fn reorder_images(
     Ok(queries::update_positions(connection, product_id, image_urls).await?)
 }
 
-/// Returns whether the product had the image.
 pub async fn remove_image(
     connection: &mut PgConnection,
     shop_id: Uuid,
     product_id: Uuid,
     image_id: Uuid,
-) -> ApiResult<bool> {
+) -> ApiResult<()> {
     lock_product(connection, shop_id, product_id).await?;
     Ok(queries::delete_image(connection, product_id, image_id).await?)
 }

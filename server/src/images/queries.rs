@@ -103,13 +103,12 @@ pub async fn update_positions(
     Ok(())
 }
 
-/// Returns whether the product had the image.
 pub async fn delete_image(
     connection: &mut PgConnection,
     product_id: Uuid,
     image_id: Uuid,
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
+) -> sqlx::Result<()> {
+    sqlx::query!(
         r#"
         DELETE FROM product_images
         WHERE product_id = $1 AND id = $2
@@ -119,5 +118,5 @@ pub async fn delete_image(
     )
     .execute(connection)
     .await?;
-    Ok(result.rows_affected() > 0)
+    Ok(())
 }

@@ -6,6 +6,7 @@ use axum::{
     http::{StatusCode, header},
     response::IntoResponse,
 };
+use sqlx::PgPool;
 use utoipa_axum::{
     router::{OpenApiRouter, UtoipaMethodRouterExt},
     routes,
@@ -15,6 +16,7 @@ use uuid::Uuid;
 use super::{
     gallery::{append_image, remove_image, reorder_images},
     model::{ImageFile, ReorderProductImagesRequest},
+    orphans::{delete_orphans, store_orphan},
     processing::process_image,
     upload::{ImageUpload, MAX_UPLOAD_BODY_BYTES},
 };
@@ -56,20 +58,34 @@ async fn upload_product_image(
     Path(product_id): Path<Uuid>,
     upload: ImageUpload,
 ) -> ApiResult<(StatusCode, Json<Product>)> {
-    // Files first, so that no row ever refers to a missing file.
-    let image = process_image(upload.image).await?;
-    let image_id = state.image_storage.write_image(&image).await?;
-
+    // Files first, so that no product ever refers to a missing file.
+    let image_id = store_orphan(&state, &process_image(upload.image).await?).await?;
     let key = upload.idempotency_key.as_deref();
-    let mut transaction = begin_shop_transaction(&state.pool, shop.id).await?;
-    let append_result = append_image(&mut transaction, shop.id, product_id, image_id, key).await;
-    if !matches!(append_result, Ok(true)) {
-        state.image_storage.delete_images(&[image_id]).await;
-    }
-    append_result?;
-    let product = get_product(&mut *transaction, shop.id, product_id).await?;
+    let result = commit_image(&state.pool, shop.id, product_id, image_id, key).await;
+    // The image is still an orphan if it was rejected or repeats an earlier upload.
+    delete_orphans(&state, &[image_id]).await;
+    Ok((StatusCode::CREATED, Json(result?)))
+}
+
+async fn commit_image(
+    pool: &PgPool,
+    shop_id: Uuid,
+    product_id: Uuid,
+    image_id: Uuid,
+    idempotency_key: Option<&str>,
+) -> ApiResult<Product> {
+    let mut transaction = begin_shop_transaction(pool, shop_id).await?;
+    append_image(
+        &mut transaction,
+        shop_id,
+        product_id,
+        image_id,
+        idempotency_key,
+    )
+    .await?;
+    let product = get_product(&mut *transaction, shop_id, product_id).await?;
     transaction.commit().await?;
-    Ok((StatusCode::CREATED, Json(product)))
+    Ok(product)
 }
 
 /// Reorder a product's photos.
@@ -110,13 +126,11 @@ async fn delete_product_image(
     let image_id = file.to_image_id();
 
     let mut transaction = begin_shop_transaction(&state.pool, shop.id).await?;
-    let was_removed = remove_image(&mut transaction, shop.id, product_id, image_id).await?;
+    remove_image(&mut transaction, shop.id, product_id, image_id).await?;
     let product = get_product(&mut *transaction, shop.id, product_id).await?;
     transaction.commit().await?;
 
-    if was_removed {
-        state.image_storage.delete_images(&[image_id]).await;
-    }
+    delete_orphans(&state, &[image_id]).await;
     Ok(Json(product))
 }
 

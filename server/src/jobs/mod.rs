@@ -5,14 +5,14 @@ mod order_summary;
 
 use tokio_cron_scheduler::JobScheduler;
 
-use crate::state::AppState;
+use crate::{images::delete_stale_orphans, state::AppState};
 
 /// The first field of a cron expression is the second.
 const SCHEDULES: [(Job, &str); 4] = [
     (Job::SendMail, "*/2 * * * * *"),
     (Job::QueueOrderSummaries, "0 * * * * *"),
     (Job::DeleteExpiredRows, "0 10 * * * *"),
-    (Job::DeleteOrphanedImages, "0 40 3 * * *"),
+    (Job::DeleteOrphanedImages, "0 40 * * * *"),
 ];
 
 #[derive(Clone, Copy, Debug)]
@@ -31,7 +31,7 @@ impl Job {
             (Self::QueueOrderSummaries, Some(_)) => order_summary::queue_summaries(pool).await?,
             (Self::SendMail | Self::QueueOrderSummaries, None) => {}
             (Self::DeleteExpiredRows, _) => cleanup::delete_expired_rows(pool).await?,
-            (Self::DeleteOrphanedImages, _) => cleanup::delete_orphaned_images(state).await?,
+            (Self::DeleteOrphanedImages, _) => delete_stale_orphans(state).await?,
         }
         Ok(())
     }

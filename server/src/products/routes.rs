@@ -14,6 +14,7 @@ use crate::{
         error_response::ErrorBody,
         extract::{Path, ValidatedJson},
     },
+    images::delete_orphans,
     shops::begin_shop_transaction,
     state::AppState,
 };
@@ -112,7 +113,7 @@ async fn delete_product(
     transaction.commit().await?;
 
     if let RemovalOutcome::Deleted { image_ids } = &outcome {
-        state.image_storage.delete_images(image_ids).await;
+        delete_orphans(&state, image_ids).await;
     }
     let archived = matches!(outcome, RemovalOutcome::Archived);
     Ok(Json(ProductDeletion { archived }))
