@@ -10,7 +10,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { AppThemeProvider } from '@/components';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { type Services, ServicesProvider } from '@/services';
-import { createStore } from '@/store';
+import { createStore, restoreCache } from '@/store';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [{ store, persistor }] = useState(() => createStore(services));
@@ -21,7 +21,10 @@ export function App({ services }: { services: Services }): ReactElement {
         <KeyboardProvider>
           <ServicesProvider services={services}>
             <StoreProvider store={store}>
-              <PersistGate persistor={persistor}>
+              <PersistGate
+                persistor={persistor}
+                onBeforeLift={() => store.dispatch(restoreCache())}
+              >
                 <AppThemeProvider>
                   <RootNavigator />
                 </AppThemeProvider>

@@ -1,17 +1,20 @@
 import { taggedApi } from './cacheTags';
 import type {
   ListOrdersApiArg,
+  ListPaymentsApiArg,
   ListStockChangesApiResponse,
   ListThreadsApiArg,
   MessagePage,
   NoticePage,
   OrderPage,
+  PaymentPage,
   ThreadPage,
 } from './generated';
 import { getNextStatus } from './orderRules';
 import { type Cursor, cursorPagingOptions } from './paging';
 
 export type OrderFilter = Omit<ListOrdersApiArg, 'cursor' | 'limit'>;
+type PaymentFilter = Omit<ListPaymentsApiArg, 'cursor' | 'limit'>;
 type ThreadFilter = Omit<ListThreadsApiArg, 'cursor' | 'limit'>;
 
 const PAGE_SIZE = 25;
@@ -30,6 +33,14 @@ export const api = taggedApi.injectEndpoints({
       query: ({ queryArg: filter, pageParam: cursor }) => ({
         url: '/orders',
         params: { ...filter, cursor, limit: getOrderPageSize(filter) },
+      }),
+      providesTags: ['Order'],
+    }),
+    listPaymentPages: build.infiniteQuery<PaymentPage, PaymentFilter, Cursor>({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ queryArg: filter, pageParam: cursor }) => ({
+        url: '/payments',
+        params: { ...filter, cursor, limit: PAGE_SIZE },
       }),
       providesTags: ['Order'],
     }),

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit/query/react';
 
 import type { Services } from '@/services';
-import { setServerReachable } from '@/store/connectionSlice';
+import { recordServerResponse, recordServerUnreachable } from '@/store/connectionSlice';
 import { endSession, selectToken, type SessionRootState } from '@/store/sessionSlice';
 
 import type { ApiError } from './errors';
@@ -48,8 +48,11 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args,
   const result = await sendRequest(args, api, {});
   const error = result.error && convertError(result.error);
 
-  if (!api.signal.aborted) {
-    api.dispatch(setServerReachable(error?.kind !== 'unreachable'));
+  if (error?.kind !== 'unreachable') {
+    const serverTime = Date.parse(result.meta?.response?.headers.get('Date') ?? '');
+    api.dispatch(recordServerResponse({ clockOffsetMs: serverTime - Date.now() }));
+  } else if (!api.signal.aborted) {
+    api.dispatch(recordServerUnreachable());
   }
   // A late 401 for an earlier token must not end the current session.
   if (error?.kind === 'response' && error.status === 401 && token && token === getToken()) {

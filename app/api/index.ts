@@ -6,7 +6,6 @@ export * from './imageApi';
 export * from './noticeText';
 export * from './orderRules';
 export * from './paging';
-export * from './paymentApi';
 export * from './paymentRules';
 export * from './productRules';
 export * from './threadRules';

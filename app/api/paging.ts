@@ -22,12 +22,6 @@ export const cursorPagingOptions = {
   getNextPageParam: (lastPage: Page<unknown>): Cursor => lastPage.nextCursor,
 };
 
-/** A recipe for `updateQueryData` that keeps only the first page. */
-export function dropLaterPages(data: { pages: unknown[]; pageParams: unknown[] }): void {
-  data.pages.splice(1);
-  data.pageParams.splice(1);
-}
-
 export function getPageItems<Item>(data: { pages: Page<Item>[] } | undefined): Item[] | undefined {
   return data?.pages.flatMap((page) => page.items);
 }

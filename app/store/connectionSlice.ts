@@ -1,17 +1,29 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+// A smaller difference between two readings is network delay, not a changed clock.
+const CLOCK_TOLERANCE_MS = 60_000;
+
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isServerReachable: true },
+  initialState: { isServerReachable: true, clockOffsetMs: 0 },
   reducers: {
-    setServerReachable(state, action: PayloadAction<boolean>) {
-      state.isServerReachable = action.payload;
+    recordServerUnreachable(state) {
+      state.isServerReachable = false;
+    },
+    /** `clockOffsetMs` is the server's time minus the phone's, or NaN if the response had no date. */
+    recordServerResponse(state, action: PayloadAction<{ clockOffsetMs: number }>) {
+      const { clockOffsetMs } = action.payload;
+      state.isServerReachable = true;
+      if (Math.abs(clockOffsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
+        state.clockOffsetMs = clockOffsetMs;
+      }
     },
   },
   selectors: {
     selectIsOffline: (state) => !state.isServerReachable,
+    selectClockOffset: (state) => state.clockOffsetMs,
   },
 });
 
-export const { setServerReachable } = connectionSlice.actions;
-export const { selectIsOffline } = connectionSlice.selectors;
+export const { recordServerResponse, recordServerUnreachable } = connectionSlice.actions;
+export const { selectIsOffline, selectClockOffset } = connectionSlice.selectors;

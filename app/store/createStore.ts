@@ -12,6 +12,7 @@ import { type Persistor, persistStore } from 'redux-persist';
 import { api } from '@/api';
 import type { Services } from '@/services';
 
+import { type CacheStorage, createCacheStorage } from './cacheStorage';
 import { createRootReducer, type RootState } from './rootReducer';
 import { endSession } from './sessionSlice';
 import { clearCache } from './sessionThunks';
@@ -19,6 +20,8 @@ import { showToast } from './toastSlice';
 
 interface ThunkContext {
   services: Services;
+  cacheStorage: CacheStorage;
+  /** Resolves once the persisted slices are written. */
   flushStorage: () => Promise<void>;
 }
 
@@ -28,7 +31,11 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContex
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createStore(services: Services): { store: AppStore; persistor: Persistor } {
-  const thunkContext: ThunkContext = { services, flushStorage: () => persistor.flush() };
+  const thunkContext: ThunkContext = {
+    services,
+    cacheStorage: createCacheStorage(services),
+    flushStorage: () => persistor.flush(),
+  };
 
   const listener = createListenerMiddleware<RootState, AppDispatch>();
   listener.startListening({

@@ -1,5 +1,6 @@
 export * from './alertsSlice';
 export * from './cacheOrder';
+export type { CacheEntry, CacheKey } from './cacheStorage';
 export * from './connectionSlice';
 export * from './createStore';
 export * from './dashboardSelectors';
@@ -17,3 +18,4 @@ export * from './toastSlice';
 export * from './useCatalogue';
 export * from './useIsAppActive';
 export * from './useNow';
+export * from './useTrimPagesOnUnmount';

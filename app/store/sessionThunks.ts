@@ -3,16 +3,29 @@ import { api, type AuthSession } from '@/api';
 import type { AppThunk } from './createStore';
 import { removeVendorEntries } from './outboxSlice';
 import { resetPreferences } from './preferencesSlice';
-import { endSession, setSession } from './sessionSlice';
+import { endSession, selectVendor, setSession } from './sessionSlice';
 import { hideToast } from './toastSlice';
+
+type QueryEntries = Parameters<typeof api.util.upsertQueryEntries>[0];
+
+/** Loads the signed-in vendor's stored responses, so that the first screen needs no connection. */
+export function restoreCache(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { cacheStorage }) => {
+    const vendor = selectVendor(getState());
+    if (vendor) {
+      const entries = await cacheStorage.readEntries(vendor.id);
+      dispatch(api.util.upsertQueryEntries(entries as QueryEntries));
+    }
+  };
+}
 
 /** Removes the server data of the last session from memory and storage. The outbox stays. */
 export function clearCache(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { flushStorage, services }) => {
+  return async (dispatch, _getState, { cacheStorage, services }) => {
     void services.push.clearAll();
     dispatch(api.util.resetApiState());
     dispatch(hideToast());
-    await flushStorage();
+    await cacheStorage.removeEntries();
   };
 }
 

@@ -1,15 +1,19 @@
 import { useEffect, useState } from 'react';
 
+import { selectClockOffset } from './connectionSlice';
+import { useAppSelector } from './hooks';
+
 const TICK_INTERVAL_MS = 30_000;
 
-/** The current time, refreshed often enough for labels such as "2 min" and "Today". */
+/** The time by the server's clock, refreshed often enough for labels such as "2 min" and "Today". */
 export function useNow(): number {
-  const [now, setNow] = useState(Date.now);
+  const [phoneTime, setPhoneTime] = useState(Date.now);
+  const clockOffsetMs = useAppSelector(selectClockOffset);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
+    const timer = setInterval(() => setPhoneTime(Date.now()), TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
-  return now;
+  return phoneTime + clockOffsetMs;
 }

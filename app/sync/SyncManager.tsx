@@ -2,9 +2,19 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { api, type Notice } from '@/api';
 import { useServices } from '@/services';
-import { selectToken, useAppSelector, useAppStore, useFormatter, useShop } from '@/store';
+import {
+  selectToken,
+  selectVendor,
+  useAppSelector,
+  useAppStore,
+  useFormatter,
+  useNow,
+  useShop,
+} from '@/store';
+import { getMonthStartDate } from '@/utils/dates';
 
 import { alertNotices } from './alertNotices';
+import { subscribeToOfflineQueries } from './offlineQueries';
 import { startSync } from './startSync';
 import { usePushRegistration } from './usePushRegistration';
 
@@ -15,6 +25,8 @@ export function SyncManager(): null {
   const shop = useShop();
   const formatter = useFormatter();
   const token = useAppSelector(selectToken);
+  const vendorId = useAppSelector(selectVendor)?.id;
+  const monthStartDate = getMonthStartDate(formatter.getShopDate(useNow()));
   const latestNotices = api.useListNoticePagesInfiniteQuery().data?.pages[0]?.items;
 
   const handleNotices = useEffectEvent((notices: Notice[]) =>
@@ -27,6 +39,11 @@ export function SyncManager(): null {
     }
     return startSync({ store, services, token, onNotice: (notice) => handleNotices([notice]) });
   }, [store, services, token]);
+
+  useEffect(
+    () => (vendorId ? subscribeToOfflineQueries(store, vendorId, monthStartDate) : undefined),
+    [store, vendorId, monthStartDate],
+  );
 
   // Covers the notices that were created while the socket was down.
   useEffect(() => {

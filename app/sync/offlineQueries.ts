@@ -1,24 +1,69 @@
 import { api, ORDER_STATUSES, THREAD_STATUSES } from '@/api';
-import type { AppDispatch } from '@/store';
+import type { AppStore, AppThunk, CacheEntry, CacheKey, RootState } from '@/store';
+import type { ShopDate } from '@/utils/dates';
+
+import { observeStore } from './observeStore';
+
+interface QueryEndpoint<Arg> {
+  name: string;
+  initiate: (arg: Arg, options: { forceRefetch: boolean }) => AppThunk<{ unsubscribe: () => void }>;
+  select: (arg: Arg) => (state: RootState) => { data?: unknown };
+}
+
+function storeEntry(vendorId: string, key: CacheKey, entry: CacheEntry): AppThunk {
+  return (_dispatch, _getState, { cacheStorage }) =>
+    void cacheStorage.writeEntry(vendorId, key, entry);
+}
 
 /**
- * Keeps every list loaded and current whichever screen is open, so that each is there when the
+ * Keeps every list current and stored, whichever screen is open, so that each is there when the
  * connection is not. Returns an unsubscribe function.
  */
-export function subscribeToOfflineQueries(dispatch: AppDispatch): () => void {
+export function subscribeToOfflineQueries(
+  store: AppStore,
+  vendorId: string,
+  monthStartDate: ShopDate,
+): () => void {
+  function subscribeToQuery<Arg>(
+    key: CacheKey,
+    endpoint: QueryEndpoint<Arg>,
+    arg: NoInfer<Arg>,
+  ): () => void {
+    const selectQuery = endpoint.select(arg);
+    const selectData = (state: RootState): unknown => selectQuery(state).data;
+
+    function storeData(value: unknown): void {
+      if (value) {
+        store.dispatch(storeEntry(vendorId, key, { endpointName: endpoint.name, arg, value }));
+      }
+    }
+
+    // Data that has already loaded keeps its identity through a refetch, so no change would follow.
+    storeData(selectData(store.getState()));
+    const stopObserving = observeStore(store, selectData, storeData);
+    const subscription = store.dispatch(endpoint.initiate(arg, { forceRefetch: true }));
+
+    return () => {
+      stopObserving();
+      subscription.unsubscribe();
+    };
+  }
+
   const { endpoints } = api;
-  const options = { forceRefetch: true };
-  const subscriptions = [
+  const unsubscribers = [
     ...ORDER_STATUSES.map((status) =>
-      dispatch(endpoints.listOrderPages.initiate({ status }, options)),
+      subscribeToQuery(`orders:${status}`, endpoints.listOrderPages, { status }),
     ),
     ...THREAD_STATUSES.map((status) =>
-      dispatch(endpoints.listThreadPages.initiate({ status }, options)),
+      subscribeToQuery(`threads:${status}`, endpoints.listThreadPages, { status }),
     ),
-    dispatch(endpoints.getOrderCounts.initiate(undefined, options)),
-    dispatch(endpoints.getDashboard.initiate(undefined, options)),
-    dispatch(endpoints.listProducts.initiate(undefined, options)),
-    dispatch(endpoints.listNoticePages.initiate(undefined, options)),
+    subscribeToQuery('shop', endpoints.getShop, undefined),
+    subscribeToQuery('dashboard', endpoints.getDashboard, undefined),
+    subscribeToQuery('orderCounts', endpoints.getOrderCounts, undefined),
+    subscribeToQuery('products', endpoints.listProducts, undefined),
+    subscribeToQuery('notices', endpoints.listNoticePages, undefined),
+    subscribeToQuery('payments', endpoints.listPaymentPages, { from: monthStartDate }),
+    subscribeToQuery('report', endpoints.getReport, { period: 'day' }),
   ];
-  return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -3,14 +3,13 @@ import type { Services } from '@/services';
 import {
   type AppStore,
   isAppActive,
+  recordServerUnreachable,
   selectIsOffline,
-  setServerReachable,
   subscribeToAppState,
 } from '@/store';
 
 import { startLiveConnection } from './liveConnection';
 import { observeStore } from './observeStore';
-import { subscribeToOfflineQueries } from './offlineQueries';
 import { startOutboxReplay } from './outboxReplay';
 import { createTagInvalidator } from './tagInvalidator';
 
@@ -38,7 +37,6 @@ export function startSync({ store, services, token, onNotice }: SyncOptions): ()
   const { dispatch } = store;
   const isOffline = (): boolean => selectIsOffline(store.getState());
 
-  const unsubscribeFromQueries = subscribeToOfflineQueries(dispatch);
   const replay = startOutboxReplay(store);
   const invalidator = createTagInvalidator((tags) => {
     // Invalidation drops unobserved entries, which an offline vendor may still want to read.
@@ -89,7 +87,7 @@ export function startSync({ store, services, token, onNotice }: SyncOptions): ()
     if (isConnected) {
       probeServer();
     } else {
-      dispatch(setServerReachable(false));
+      dispatch(recordServerUnreachable());
     }
   });
   const unsubscribeFromAppState = subscribeToAppState(() => {
@@ -106,6 +104,5 @@ export function startSync({ store, services, token, onNotice }: SyncOptions): ()
     connection.stop();
     invalidator.stop();
     replay.stop();
-    unsubscribeFromQueries();
   };
 }

@@ -39,6 +39,10 @@ export function countDaysBetween(startDate: ShopDate, endDate: ShopDate): number
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+export function getMonthStartDate(date: ShopDate): ShopDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
 export function isSameYear(firstDate: ShopDate, secondDate: ShopDate): boolean {
   return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { api, getErrorMessage, getPageItems } from '@/api';
 import { BackHeader, DataList, EmptyState, IconButton, Screen } from '@/components';
-import { selectDashboard, useAppSelector, useFormatter, useNow, useToast } from '@/store';
+import {
+  selectDashboard,
+  useAppSelector,
+  useFormatter,
+  useNow,
+  useToast,
+  useTrimPagesOnUnmount,
+} from '@/store';
 
 import { NoticeRow } from './NoticeRow';
 
@@ -13,6 +20,7 @@ export function NotificationsScreen(): ReactElement {
   const now = useNow();
   const showToast = useToast();
   const query = api.useListNoticePagesInfiniteQuery();
+  useTrimPagesOnUnmount('listNoticePages');
   const unreadCount = useAppSelector((state) => selectDashboard(state)?.unreadNoticeCount ?? 0);
   const [markAllNoticesRead, { isLoading }] = api.useMarkAllNoticesReadMutation();
 

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  api,
   getPageItems,
   PAYMENT_METHODS,
-  paymentApi,
   type PaymentListItem,
   type PaymentMethod,
 } from '@/api';
@@ -20,7 +20,7 @@ import {
   Sheet,
 } from '@/components';
 import type { StackScreenProps } from '@/navigation/types';
-import { useFormatter, useNow } from '@/store';
+import { useFormatter, useNow, useTrimPagesOnUnmount } from '@/store';
 import { formatDateRange } from '@/utils/dateRange';
 import { joinCaption } from '@/utils/text';
 
@@ -36,13 +36,17 @@ export function PaymentsScreen({ navigation }: StackScreenProps<'Payments'>): Re
   const [method, setMethod] = useState<PaymentMethod | 'all'>('all');
   const [isChoosingDates, setIsChoosingDates] = useState(false);
 
+  useTrimPagesOnUnmount('listPaymentPages');
+
   const today = getShopDate(now);
   const range = getDateRange(dateFilter, today);
   const rangeLabel = range
     ? formatDateRange(range, today, formatDate)
     : t('paymentHistory.presets.allTime');
-  const query = paymentApi.useListPaymentPagesInfiniteQuery({
-    ...range,
+  const query = api.useListPaymentPagesInfiniteQuery({
+    from: range?.from,
+    // An open end keeps the cache key from day to day, so the stored list is there offline.
+    to: range?.to === today ? undefined : range?.to,
     method: method === 'all' ? undefined : method,
   });
 
