@@ -1,5 +1,6 @@
 //! Live updates: trigger → `pg_notify` → `listener` → `hub` → `socket` → client.
 
+mod connection;
 mod hub;
 mod listener;
 mod model;

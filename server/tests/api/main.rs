@@ -11,6 +11,7 @@ mod health;
 mod image_processing;
 mod invariants;
 mod live;
+mod live_keepalive;
 mod mail_queue;
 mod manual_orders;
 mod messages;

@@ -19,6 +19,7 @@ pub use client::{ApiClient, TestResponse, count_successes};
 pub use factories::*;
 pub use images::*;
 pub use json::*;
+pub use polling::advance_clock;
 pub use shop::TestShop;
 pub use socket::TestSocket;
 pub use storefront::*;

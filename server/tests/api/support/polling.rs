@@ -16,3 +16,12 @@ pub async fn wait_until(condition: impl AsyncFn() -> bool) {
         .await
         .expect("condition stayed false");
 }
+
+/// Moves the clock of the test's runtime, on which the server also runs, forward at once.
+pub async fn advance_clock(duration: Duration) {
+    tokio::time::pause();
+    tokio::time::advance(duration).await;
+    tokio::time::resume();
+    // Lets the timers that are now due fire before the clock moves again.
+    sleep(POLL_INTERVAL).await;
+}

@@ -13,10 +13,26 @@ pub struct TestSocket {
 
 impl TestSocket {
     pub async fn connect(address: SocketAddr, token: Option<&str>) -> Self {
-        let (stream, _) = connect_async(format!("ws://{address}/live")).await.unwrap();
-        let mut socket = Self { stream };
+        let mut socket = Self::connect_without_token(address).await;
         socket.send_json(json!({"token": token})).await;
         socket
+    }
+
+    pub async fn connect_without_token(address: SocketAddr) -> Self {
+        let (stream, _) = connect_async(format!("ws://{address}/live")).await.unwrap();
+        Self { stream }
+    }
+
+    /// Sends the pong that the client library queues for a received ping.
+    pub async fn flush_pong(&mut self) {
+        self.stream.flush().await.unwrap();
+    }
+
+    /// Discards messages until the connection ends.
+    pub async fn assert_disconnected(&mut self) {
+        let discard_messages = async { while let Some(Ok(_)) = self.stream.next().await {} };
+        let result = timeout(WAIT_TIMEOUT, discard_messages).await;
+        assert!(result.is_ok(), "socket stayed open");
     }
 
     pub async fn send_json(&mut self, message: Value) {
@@ -48,7 +64,7 @@ impl TestSocket {
         }
     }
 
-    async fn receive_message(&mut self) -> Message {
+    pub async fn receive_message(&mut self) -> Message {
         let message = timeout(WAIT_TIMEOUT, self.stream.next()).await;
         message.expect("no message received").unwrap().unwrap()
     }
