@@ -2,6 +2,7 @@ const ES_MODULE_PACKAGES = [
   'react-native.*',
   '@react-native.*',
   '@react-navigation',
+  '@notifee',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -20,7 +20,7 @@ function convertProps({ date, minimumDate, maximumDate, onSelect }: CalendarProp
   };
 }
 
-function AndroidDateDialog(props: DateDialogProps): null {
+export function AndroidDateDialog(props: DateDialogProps): null {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({ ...convertProps(props), onDismiss: props.onCancel }),
   );
@@ -34,7 +34,7 @@ function AndroidDateDialog(props: DateDialogProps): null {
   return null;
 }
 
-function IosCalendar(props: CalendarProps): ReactElement {
+export function IosCalendar(props: CalendarProps): ReactElement {
   const { colors, dark } = useAppTheme();
   return (
     <DateTimePicker

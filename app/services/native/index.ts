@@ -4,7 +4,7 @@ import BootSplash from 'react-native-bootsplash';
 
 import { version } from '../../../package.json';
 import type { Services } from '../types';
-import { hasMapProvider, serverUrl } from './buildConfig';
+import { getServerUrl, hasMapProvider } from './buildConfig';
 import { connectivity } from './connectivity';
 import { datePicker } from './datePicker';
 import { getDeviceLocale } from './locale';
@@ -16,7 +16,7 @@ import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export const nativeServices: Services = {
-  serverUrl,
+  serverUrl: getServerUrl(),
   appVersion: version,
   secureStorage,
   keyValueStorage: createAsyncStorage('anjeer'),
@@ -34,5 +34,5 @@ export const nativeServices: Services = {
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
   setNativeAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
-  PinMap: hasMapProvider ? PinMap : null,
+  PinMap: hasMapProvider() ? PinMap : null,
 };

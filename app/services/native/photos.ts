@@ -19,8 +19,9 @@ function convertResponse({ didCancel, errorCode, assets }: ImagePickerResponse):
   if (didCancel) {
     return { status: 'cancelled' };
   }
-  const { uri, width, height } = assets?.[0] ?? {};
-  if (uri && width && height) {
+  // Android reports a file that it cannot decode as -1 pixels wide and high.
+  const { uri, width = 0, height = 0 } = assets?.[0] ?? {};
+  if (uri && width > 0 && height > 0) {
     return { status: 'picked', photo: { uri, width, height } };
   }
   return { status: errorCode === 'permission' ? 'denied' : 'unavailable' };
