@@ -11,5 +11,7 @@ export const baseApi = createApi({
   tagTypes: CACHE_TAGS,
   // Restored entries can be of any age: show them at once and refresh behind them.
   refetchOnMountOrArgChange: true,
+  // The default waits for every request to settle, so a photo upload would delay new orders.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

@@ -6,13 +6,15 @@ import {
 } from '@reduxjs/toolkit/query/react';
 
 import type { Services } from '@/services';
-import { recordServerResponse, recordServerUnreachable } from '@/store/connectionSlice';
+import { recordServerResponse, recordServerUnreachable } from '@/store/syncStatusSlice';
 import { endSession, selectToken, type SessionRootState } from '@/store/sessionSlice';
 
 import type { ApiError } from './errors';
 import type { ErrorBody } from './generated';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+// Half a megabyte needs most of this on a slow mobile connection.
+const LARGE_TRANSFER_TIMEOUT_MS = 90_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 function isErrorBody(data: unknown): data is ErrorBody {
@@ -34,14 +36,16 @@ function serializeParams(params: Record<string, unknown>): string {
   return new URLSearchParams(entries).toString();
 }
 
-export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api) => {
+type ApiBaseQuery = BaseQueryFn<FetchArgs, unknown, ApiError, { isLargeTransfer?: boolean }>;
+
+export const baseQuery: ApiBaseQuery = async (args, api, extraOptions) => {
   const { services } = api.extra as { services: Services };
   const getToken = (): string | undefined => selectToken(api.getState() as SessionRootState);
   const token = getToken();
 
   const sendRequest = fetchBaseQuery({
     baseUrl: services.serverUrl,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: extraOptions?.isLargeTransfer ? LARGE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     paramsSerializer: serializeParams,
   });

@@ -28,9 +28,9 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     getDashboard: { providesTags: ['Shop', 'Order', 'Product', 'Notice', 'Thread'] },
 
     getReport: { providesTags: ['Shop', 'Order', 'Product'] },
-    exportReport: { keepUnusedDataFor: 0 },
+    exportReport: { keepUnusedDataFor: 0, extraOptions: { isLargeTransfer: true } },
 
-    listProducts: { providesTags: ['Product'] },
+    listProducts: { providesTags: ['Product'], extraOptions: { isLargeTransfer: true } },
     // The first product locks the shop's currency.
     createProduct: { invalidatesTags: invalidateWhenReachable('Product', 'Shop') },
     updateProduct: { invalidatesTags: invalidateWhenReachable('Product') },

@@ -4,9 +4,6 @@ import { api } from './api';
 import { invalidateWhenReachable } from './cacheTags';
 import type { Product } from './generated';
 
-// A photo of half a megabyte needs most of this on a slow mobile connection.
-const UPLOAD_TIMEOUT_MS = 90_000;
-
 interface UploadImageFileArgs {
   productId: string;
   image: UploadPart;
@@ -26,9 +23,9 @@ export const imageApi = api.injectEndpoints({
           url: `/products/${productId}/images`,
           method: 'POST',
           body,
-          timeout: UPLOAD_TIMEOUT_MS,
         };
       },
+      extraOptions: { isLargeTransfer: true },
       invalidatesTags: invalidateWhenReachable('Product', 'Order'),
     }),
   }),

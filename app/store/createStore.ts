@@ -6,17 +6,16 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { t } from 'i18next';
 import { type Persistor, persistStore } from 'redux-persist';
 
 import { api } from '@/api';
 import type { Services } from '@/services';
 
 import { type CacheStorage, createCacheStorage } from './cacheStorage';
+import { recordStorageFailure } from './syncStatusSlice';
 import { createRootReducer, type RootState } from './rootReducer';
 import { endSession } from './sessionSlice';
 import { clearCache } from './sessionThunks';
-import { showToast } from './toastSlice';
 
 interface ThunkContext {
   services: Services;
@@ -44,7 +43,7 @@ export function createStore(services: Services): { store: AppStore; persistor: P
   });
 
   function reportOutboxWriteError(): void {
-    store.dispatch(showToast({ message: t('sync.storageFailed') }));
+    store.dispatch(recordStorageFailure());
   }
 
   const store: AppStore = configureStore({

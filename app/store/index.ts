@@ -1,7 +1,7 @@
 export * from './alertsSlice';
 export * from './cacheOrder';
 export type { CacheEntry, CacheKey } from './cacheStorage';
-export * from './connectionSlice';
+export * from './syncStatusSlice';
 export * from './createStore';
 export * from './dashboardSelectors';
 export * from './hooks';

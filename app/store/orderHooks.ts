@@ -4,7 +4,9 @@ import { shallowEqual } from 'react-redux';
 import {
   api,
   compareNewestFirst,
+  getDueMinor,
   getPageItems,
+  getRefundDueMinor,
   type Order,
   type OrderFilter,
   type PagedQueryState,
@@ -29,6 +31,12 @@ export function useOrder(orderId: string): { order: Order | undefined; query: Qu
   return { order, query };
 }
 
+const BALANCE_GETTERS = { due: getDueMinor, refundDue: getRefundDueMinor };
+
+function matchesFilter(order: Order, { status, balance }: OrderFilter): boolean {
+  return (!status || order.status === status) && (!balance || BALANCE_GETTERS[balance](order) > 0);
+}
+
 interface OrderList {
   orders: Order[] | undefined;
   query: PagedQueryState;
@@ -36,7 +44,7 @@ interface OrderList {
 
 /** A list of orders in which a queued transition has already moved its order between statuses. */
 export function useOrderList(filter: OrderFilter): OrderList {
-  const { status } = filter;
+  const { status, balance } = filter;
   const query = api.useListOrderPagesInfiniteQuery(filter);
   const queuedOrderIds = useAppSelector(selectQueuedOrderIds);
 
@@ -45,8 +53,11 @@ export function useOrderList(filter: OrderFilter): OrderList {
   const candidates = useOrdersById([...candidateIds]);
 
   const orders = useMemo(
-    () => candidates.filter((order) => !status || order.status === status).sort(compareNewestFirst),
-    [candidates, status],
+    () =>
+      candidates
+        .filter((order) => matchesFilter(order, { status, balance }))
+        .sort(compareNewestFirst),
+    [candidates, status, balance],
   );
   return { orders: listedIds && orders, query };
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { CreatePaymentRequest, ErrorBody, UpdateOrderStatusRequest } from '@/api';
+import type { CreatePaymentRequest, ErrorBody, OrderStatus, UpdateOrderStatusRequest } from '@/api';
 
 export type TransitionRequest = Omit<UpdateOrderStatusRequest, 'occurredAt' | 'sentAt'>;
 
@@ -25,6 +25,8 @@ export interface OutboxEntry {
 
 export interface Rejection extends OutboxEntry {
   error: ErrorBody;
+  /** The order's later transitions, which were never sent. */
+  droppedStatuses: OrderStatus[];
 }
 
 interface OutboxState {
@@ -48,12 +50,20 @@ export const outboxSlice = createSlice({
       state.entries = state.entries.filter(({ id }) => id !== entryId);
     },
     /** Also drops the order's later transitions, which assumed that this entry would succeed. */
-    rejectEntry(state, { payload: rejection }: PayloadAction<Rejection>) {
-      state.entries = state.entries.filter(({ id, orderId, change }) => {
-        const isDependent = orderId === rejection.orderId && change.kind === 'transition';
-        return id !== rejection.id && !isDependent;
-      });
-      state.rejections.push(rejection);
+    rejectEntry(state, action: PayloadAction<{ entry: OutboxEntry; error: ErrorBody }>) {
+      const { entry, error } = action.payload;
+      const remainingEntries: OutboxEntry[] = [];
+      const droppedStatuses: OrderStatus[] = [];
+
+      for (const otherEntry of state.entries.filter(({ id }) => id !== entry.id)) {
+        if (otherEntry.orderId === entry.orderId && otherEntry.change.kind === 'transition') {
+          droppedStatuses.push(otherEntry.change.request.status);
+        } else {
+          remainingEntries.push(otherEntry);
+        }
+      }
+      state.entries = remainingEntries;
+      state.rejections.push({ ...entry, error, droppedStatuses });
     },
     dismissRejection(state, { payload: rejectionId }: PayloadAction<string>) {
       state.rejections = state.rejections.filter(({ id }) => id !== rejectionId);

@@ -5,7 +5,8 @@ import { api } from '@/api';
 import type { Services } from '@/services';
 
 import { alertsSlice } from './alertsSlice';
-import { connectionSlice } from './connectionSlice';
+import { syncStatusSlice } from './syncStatusSlice';
+import { createGuardedStorage } from './guardedStorage';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -14,7 +15,7 @@ import { toastSlice } from './toastSlice';
 const reducers = {
   alerts: alertsSlice.reducer,
   api: api.reducer,
-  connection: connectionSlice.reducer,
+  syncStatus: syncStatusSlice.reducer,
   outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
@@ -52,7 +53,7 @@ export function createRootReducer(
     }),
     outbox: persistSlice(reducers.outbox, {
       key: 'outbox',
-      storage: keyValueStorage,
+      storage: createGuardedStorage(keyValueStorage),
       writeFailHandler: onOutboxWriteError,
     }),
   });

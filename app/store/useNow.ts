@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { selectClockOffset } from './connectionSlice';
+import { selectClockOffset } from './syncStatusSlice';
 import { useAppSelector } from './hooks';
 
 const TICK_INTERVAL_MS = 30_000;

@@ -40,8 +40,10 @@ async function applyChange(dispatch: AppDispatch, entry: OutboxEntry): Promise<O
     if (getErrorResponse(error)?.body.code !== 'statusAlreadyReached') {
       throw error;
     }
-    const options = { subscribe: false, forceRefetch: true };
-    return dispatch(api.endpoints.getOrder.initiate({ id: entry.orderId }, options)).unwrap();
+    const request = dispatch(
+      api.endpoints.getOrder.initiate({ id: entry.orderId }, { forceRefetch: true }),
+    );
+    return request.unwrap().finally(request.unsubscribe);
   }
 }
 
@@ -54,22 +56,24 @@ function handleFailure(dispatch: AppDispatch, entry: OutboxEntry, error: unknown
     dispatch(countServerError(entry.id));
     return 'retry';
   }
-  dispatch(rejectEntry({ ...entry, error: response.body }));
+  dispatch(rejectEntry({ entry, error: response.body }));
   dispatch(showToast({ message: t('sync.rejectedToast', { orderNo: entry.orderNo }) }));
   return 'settled';
 }
 
 export function sendOutboxEntry(entry: OutboxEntry): AppThunk<Promise<SendOutcome>> {
   return async (dispatch, getState) => {
+    const isVendorSignedIn = (): boolean => selectVendor(getState())?.id === entry.vendorId;
+
     try {
       const order = await applyChange(dispatch, entry);
-      if (selectVendor(getState())?.id === entry.vendorId) {
+      if (isVendorSignedIn()) {
         dispatch(cacheOrder(order));
       }
       dispatch(removeEntry(entry.id));
       return 'settled';
     } catch (error) {
-      return handleFailure(dispatch, entry, error);
+      return isVendorSignedIn() ? handleFailure(dispatch, entry, error) : 'retry';
     }
   };
 }

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectIsOffline, selectOutboxEntries, useAppSelector } from '@/store';
+import {
+  selectHasStorageFailed,
+  selectIsOffline,
+  selectOutboxEntries,
+  useAppSelector,
+} from '@/store';
 
 import { Banner } from '../Banner';
 
@@ -9,10 +14,15 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const queuedCount = useAppSelector((state) => selectOutboxEntries(state).length);
+  const hasStorageFailed = useAppSelector(selectHasStorageFailed);
 
   if (!isOffline) {
     return null;
   }
+  if (hasStorageFailed && queuedCount > 0) {
+    return <Banner title={t('sync.offline')} message={t('sync.storageFailed')} />;
+  }
+
   return (
     <Banner
       tone="warning"

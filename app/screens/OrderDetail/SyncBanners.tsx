@@ -28,7 +28,7 @@ export function SyncBanners({ orderId }: { orderId: string }): ReactElement {
   const [isRestocking, setIsRestocking] = useState(false);
   const shortProduct = useCatalogue().findProduct(stockRejection?.error.productId);
 
-  function describeRejection({ change, error }: Rejection): string {
+  function describeCause({ change, error }: Rejection): string {
     if (change.kind === 'transition') {
       return error.message;
     }
@@ -36,6 +36,14 @@ export function SyncBanners({ orderId }: { orderId: string }): ReactElement {
       ? t('payment.overpayment', { amount: formatMoney(error.dueMinor) })
       : error.message;
     return t('payment.rejected', { amount: formatMoney(change.request.amountMinor), reason });
+  }
+
+  function describeRejection(rejection: Rejection): string {
+    const cause = describeCause(rejection);
+    const statuses = rejection.droppedStatuses
+      .map((status) => t(`orderStatus.${status}`))
+      .join(', ');
+    return statuses ? t('sync.rejectedWithDropped', { cause, statuses }) : cause;
   }
 
   function getRestockAction(rejection: Rejection): TextButtonProps | undefined {

@@ -43,12 +43,18 @@ export function PaymentsScreen({ navigation }: StackScreenProps<'Payments'>): Re
   const rangeLabel = range
     ? formatDateRange(range, today, formatDate)
     : t('paymentHistory.presets.allTime');
+  // An open end keeps the cache key from day to day, so the stored list is there offline.
+  const endDate = range?.to === today ? undefined : range?.to;
   const query = api.useListPaymentPagesInfiniteQuery({
     from: range?.from,
-    // An open end keeps the cache key from day to day, so the stored list is there offline.
-    to: range?.to === today ? undefined : range?.to,
+    to: endDate,
     method: method === 'all' ? undefined : method,
   });
+
+  const sentPayments = getPageItems(query.currentData);
+  const queuedPayments = useAppSelector(selectQueuedPayments).filter(
+    (payment) => !endDate && (method === 'all' || method === payment.method),
+  );
 
   function applyDateFilter(filter: DateFilter): void {
     setDateFilter(filter);
@@ -61,6 +67,7 @@ export function PaymentsScreen({ navigation }: StackScreenProps<'Payments'>): Re
         <PaymentRow
           payment={payment}
           orderStatus={payment.orderStatus}
+          isQueued={queuedPayments.includes(payment)}
           title={payment.customerName}
           caption={joinCaption(
             `#${payment.orderNo}`,
@@ -103,7 +110,7 @@ export function PaymentsScreen({ navigation }: StackScreenProps<'Payments'>): Re
     >
       <DataList
         key={rangeLabel + method}
-        items={getPageItems(query.currentData)}
+        items={sentPayments && [...queuedPayments, ...sentPayments]}
         query={query}
         getSectionTitle={(payment) => formatDay(payment.receivedAt, now)}
         renderItem={renderPayment}

@@ -3,10 +3,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 // A smaller difference between two readings is network delay, not a changed clock.
 const CLOCK_TOLERANCE_MS = 60_000;
 
-export const connectionSlice = createSlice({
-  name: 'connection',
-  initialState: { isServerReachable: true, clockOffsetMs: 0 },
+export const syncStatusSlice = createSlice({
+  name: 'syncStatus',
+  initialState: { isServerReachable: true, clockOffsetMs: 0, hasStorageFailed: false },
   reducers: {
+    recordStorageFailure(state) {
+      state.hasStorageFailed = true;
+    },
     recordServerUnreachable(state) {
       state.isServerReachable = false;
     },
@@ -21,9 +24,12 @@ export const connectionSlice = createSlice({
   },
   selectors: {
     selectIsOffline: (state) => !state.isServerReachable,
+    selectHasStorageFailed: (state) => state.hasStorageFailed,
     selectClockOffset: (state) => state.clockOffsetMs,
   },
 });
 
-export const { recordServerResponse, recordServerUnreachable } = connectionSlice.actions;
-export const { selectIsOffline, selectClockOffset } = connectionSlice.selectors;
+export const { recordServerResponse, recordServerUnreachable, recordStorageFailure } =
+  syncStatusSlice.actions;
+export const { selectIsOffline, selectHasStorageFailed, selectClockOffset } =
+  syncStatusSlice.selectors;
