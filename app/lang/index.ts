@@ -1,6 +1,5 @@
 // Hermes lacks Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import 'intl-pluralrules';
 
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

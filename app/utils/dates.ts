@@ -47,6 +47,16 @@ export function isSameYear(firstDate: ShopDate, secondDate: ShopDate): boolean {
   return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }
 
+/** An older phone lacks recent zone names, such as Europe/Kyiv. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Dates use the app's language with the conventions of the phone's region. */
 function getDateLocale(languageTag: string): string {
   const region = getRegion(languageTag);

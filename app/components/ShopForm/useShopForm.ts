@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { SaveShopRequest } from '@/api';
 import { limits } from '@/config';
 import { type Coordinates, useServices } from '@/services';
+import { isSupportedTimeZone } from '@/utils/dates';
 import {
   createEmailSchema,
   createPackCountSchema,
@@ -39,7 +40,7 @@ function createShopSchema(languageTag: string): z.ZodType<SaveShopRequest, ShopF
       }),
       pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
       currency: z.string().min(1, t('shop.currencyRequired')),
-      timeZone: z.string(),
+      timeZone: z.string().refine(isSupportedTimeZone, t('shop.timeZoneUnsupported')),
       defaultLowStock: createPackCountSchema(createNumberFormatter(languageTag)),
     })
     .transform(({ pin, ...values }) => ({ ...values, ...pin }));

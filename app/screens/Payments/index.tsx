@@ -20,13 +20,14 @@ import {
   Sheet,
 } from '@/components';
 import type { StackScreenProps } from '@/navigation/types';
-import { useFormatter, useNow, useTrimPagesOnUnmount } from '@/store';
+import { useAppSelector, useFormatter, useNow, useTrimPagesOnUnmount } from '@/store';
 import { formatDateRange } from '@/utils/dateRange';
 import { joinCaption } from '@/utils/text';
 
 import { type DateFilter, getDateRange } from './dateFilter';
 import { DateFilterForm } from './DateFilterForm';
 import { PaymentTotals } from './PaymentTotals';
+import { selectQueuedPayments } from './queuedPayments';
 
 export function PaymentsScreen({ navigation }: StackScreenProps<'Payments'>): ReactElement {
   const { t } = useTranslation();
