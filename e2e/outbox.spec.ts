@@ -4,6 +4,7 @@ import {
   getButton,
   getText,
   goBack,
+  killApp,
   openNewestOrder,
   openOrder,
   openOrders,
@@ -11,7 +12,7 @@ import {
   signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { dropResponses } from './support/network';
+import { dropResponses, restoreApi } from './support/network';
 
 test('a payment whose response is lost is recorded once after a restart', async ({
   page,
@@ -23,8 +24,8 @@ test('a payment whose response is lost is recorded once after a restart', async 
   await openNewestOrder(page, 'Pending');
   await dropResponses(page, '**/orders/*/payments');
   await Promise.all([page.waitForEvent('requestfailed'), recordPayment(page, '1000')]);
-  await page.goto('about:blank');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await killApp(page);
+  await restoreApi(page);
 
   await Promise.all([page.waitForResponse('**/orders/*/payments'), page.goto('/')]);
 
@@ -77,4 +78,56 @@ test('queued transitions skip those that another phone has made', async ({
 
   await expect.poll(() => api.getOrder(order.id)).toMatchObject({ status: 'Delivered' });
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a confirmation whose response is lost subtracts stock once', async ({ page, shop, api }) => {
+  const almonds = await shop.createProduct({ stockPacks: 10 });
+  await shop.placeOrder(almonds, 2);
+  await signIn(page, shop.credentials);
+  await openNewestOrder(page, 'Pending');
+  await dropResponses(page, '**/orders/*/status');
+  await Promise.all([page.waitForEvent('requestfailed'), getButton(page, 'Confirm order').click()]);
+
+  await Promise.all([page.waitForResponse('**/orders/*/status'), restoreApi(page)]);
+
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  expect(await api.getProduct(almonds.id)).toMatchObject({ stockPacks: 8 });
+});
+
+test('a queued dispatch is rejected when another phone has cancelled the order', async ({
+  page,
+  context,
+  shop,
+  api,
+}) => {
+  const order = await shop.placeOrder(await shop.createProduct(), 2, ['Confirmed']);
+  await signIn(page, shop.credentials);
+  await openNewestOrder(page, 'Confirmed');
+  await context.setOffline(true);
+  await dispatchOrder(page);
+  await api.updateOrderStatus(order.id, { status: 'Cancelled', cancelReason: 'Ordered twice' });
+
+  await context.setOffline(false);
+
+  await expect(page.getByRole('alert').filter({ hasText: /cancelled/i })).toBeVisible();
+  await expect(getText(page, 'Ordered twice')).toBeVisible();
+});
+
+test('a queued payment is rejected when another phone has collected part of it', async ({
+  page,
+  context,
+  shop,
+  api,
+}) => {
+  const order = await shop.placeOrder(await shop.createProduct(), 2);
+  await signIn(page, shop.credentials);
+  await openNewestOrder(page, 'Pending');
+  await context.setOffline(true);
+  await recordPayment(page, '2400');
+  await api.createPayment(order.id, { amountMinor: 1000_00, method: 'wallet' });
+
+  await context.setOffline(false);
+
+  await expect(getText(page, /wasn’t recorded\. Only ₹1,400\.00 is due/)).toBeVisible();
+  await expect(getText(page, '₹1,000.00 paid')).toBeVisible();
 });

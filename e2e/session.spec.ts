@@ -1,4 +1,4 @@
-import { getButton, getHeading, getText, signIn, signOut } from './support/actions';
+import { getButton, getHeading, getText, killApp, signIn, signOut } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ page, shop }) => signIn(page, shop.credentials));
@@ -19,7 +19,7 @@ test('a signed-out vendor stays signed out after a restart', async ({ page }) =>
 
 test('a 401 returns to Sign in with an explanation', async ({ page, shop }) => {
   // With the app closed, the live socket cannot report the revocation before a request does.
-  await page.goto('about:blank');
+  await killApp(page);
   await shop.revokeSessions();
 
   await page.goto('/');

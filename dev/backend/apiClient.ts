@@ -27,10 +27,12 @@ export class ApiClient {
 
   constructor(private readonly serverUrl: string) {}
 
-  async registerVendor(credentials: Credentials): Promise<AuthSession> {
-    const session = await this.sendRequest<AuthSession>('POST', '/auth/register', credentials);
-    this.token = session.token;
-    return session;
+  registerVendor(credentials: Credentials): Promise<AuthSession> {
+    return this.startSession('/auth/register', credentials);
+  }
+
+  logIn(credentials: Credentials): Promise<AuthSession> {
+    return this.startSession('/auth/login', credentials);
   }
 
   saveShop(request: SaveShopRequest): Promise<Shop> {
@@ -101,6 +103,12 @@ export class ApiClient {
 
   listNotices(): Promise<NoticePage> {
     return this.sendRequest('GET', '/notices');
+  }
+
+  private async startSession(path: string, credentials: Credentials): Promise<AuthSession> {
+    const session = await this.sendRequest<AuthSession>('POST', path, credentials);
+    this.token = session.token;
+    return session;
   }
 
   private sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {

@@ -58,12 +58,13 @@ export function waitForPorts(ports: number[]): Promise<void> {
   });
 }
 
-/** Starts the server on a free port. It has applied its migrations when this resolves. */
+/** Starts the server, by default on a free port. Resolves once it has applied its migrations. */
 export async function startServer(
   binaryPath: string,
   settings: ServerSettings,
+  fixedPort?: number,
 ): Promise<RunningServer> {
-  const port = await getPort();
+  const port = fixedPort ?? (await getPort());
   const child = spawn(binaryPath, {
     env: { RUST_LOG: 'error', ...process.env, ...getServerEnvironment(settings, port) },
     stdio: 'inherit',

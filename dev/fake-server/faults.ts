@@ -2,6 +2,8 @@ import { type NextFunction, type RequestHandler, Router } from 'express';
 
 import type { ErrorBody } from '@/api/generated';
 
+const SERVER_ERROR: ErrorBody = { code: 'internalError', message: 'Something went wrong' };
+
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** A method and an Express path, such as `POST /orders/:id/status`. */
@@ -22,7 +24,15 @@ export class Faults {
   }
 
   fail(route: Route, status = 500): void {
-    this.refuse(route, { code: 'internalError', message: 'Something went wrong' }, status);
+    this.refuse(route, SERVER_ERROR, status);
+  }
+
+  /** Fails the next request, then removes every fault. */
+  failOnce(route: Route, status: number): void {
+    this.intercept(route, (_request, response) => {
+      this.clear();
+      response.status(status).json(SERVER_ERROR);
+    });
   }
 
   refuse(route: Route, body: ErrorBody, status = 409): void {

@@ -114,3 +114,16 @@ export async function openThread(page: Page, customerName: string): Promise<void
 export async function goBack(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
 }
+
+export async function killApp(page: Page): Promise<void> {
+  await page.goto('about:blank');
+}
+
+export function readStoredData(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+/** The app writes its cache with a delay, so a test waits for that before it kills the app. */
+export async function waitForStoredText(page: Page, text: string): Promise<void> {
+  await expect.poll(() => readStoredData(page)).toContain(text);
+}
