@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
+import { CrashScreen } from '@/screens/Crash';
 import { useServices } from '@/services';
 import { selectVendor, useAppSelector } from '@/store';
 
@@ -14,5 +16,9 @@ export function RootNavigator(): ReactElement {
     void services.hideSplashScreen();
   }, [services]);
 
-  return vendor ? <ShopGate key={vendor.id} /> : <AuthNavigator />;
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen}>
+      {vendor ? <ShopGate key={vendor.id} /> : <AuthNavigator />}
+    </ErrorBoundary>
+  );
 }
