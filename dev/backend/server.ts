@@ -17,6 +17,7 @@ export interface ServerSettings {
 
 export interface RunningServer {
   url: string;
+  pid: number | undefined;
   stop(): Promise<void>;
 }
 
@@ -74,6 +75,7 @@ export async function startServer(
 
   return {
     url: `http://127.0.0.1:${port}`,
+    pid: child.pid,
     async stop() {
       child.kill();
       await exit;
