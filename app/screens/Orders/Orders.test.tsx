@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildOrder, pressButton, renderOrders } from '../../../dev/testing';
+import { buildOrder, pressButton, renderOrders, retryWithoutFaults } from '../../../dev/testing';
 
 it('lists only the orders of the selected status', async () => {
   await renderOrders({
@@ -28,9 +28,8 @@ it('shows a skeleton until the orders arrive', async () => {
 it('loads the orders on Retry after a failure', async () => {
   const { server } = await renderOrders({ setUpFaults: (faults) => faults.fail('GET /orders') });
   await screen.findByText('Couldn’t load this');
-  server.faults.clear();
 
-  await pressButton('Retry');
+  await retryWithoutFaults(server);
 
   expect(await screen.findByText('No pending orders')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {
   pressButton,
   renderApp,
   type RenderOptions,
+  retryWithoutFaults,
 } from '../../../dev/testing';
 
 function buildPaidOrder(order: Partial<Order>, payment: Partial<Payment> = {}) {
@@ -91,8 +92,7 @@ it('loads on Retry after a failure', async () => {
   });
   await screen.findByText('Couldn’t load this');
 
-  server.faults.clear();
-  await pressButton('Retry');
+  await retryWithoutFaults(server);
 
   expect(await screen.findByText(/#1048 · Cash on delivery/)).toBeOnTheScreen();
 });

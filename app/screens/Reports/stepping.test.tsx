@@ -6,6 +6,7 @@ import {
   createDatePicker,
   pressButton,
   renderReports,
+  retryWithoutFaults,
   selectOption,
 } from '../../../dev/testing';
 
@@ -78,9 +79,8 @@ it('loads the selected period on Retry after a failure', async () => {
   server.faults.fail('GET /reports');
   await selectOption('Week');
   await screen.findByText(/Something went wrong/);
-  server.faults.clear();
 
-  await pressButton('Retry');
+  await retryWithoutFaults(server);
 
   expect(await screen.findByText('₹500.00')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {
   renderApp,
   type RenderOptions,
   renderOrderDetail,
+  retryWithoutFaults,
 } from '../../../dev/testing';
 
 const ORDER = buildOrder();
@@ -52,9 +53,8 @@ it('retries a reply whose response was lost without a duplicate', async () => {
   await fillFields({ 'Write a reply': 'By 5 pm.' });
   await pressButton('Send');
   await screen.findByText(/This needs a connection/);
-  server.faults.clear();
 
-  await pressButton('Retry');
+  await retryWithoutFaults(server);
 
   await waitFor(() => expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue(''));
   expect(server.state.messages).toMatchObject([{ text: 'By 5 pm.' }, { from: 'customer' }]);
