@@ -33,6 +33,7 @@ pub enum ErrorCode {
     PaymentNotRefundable,
     MailUnavailable,
     ServiceUnavailable,
+    ImageStorageUnavailable,
     InternalError,
 }
 
@@ -65,9 +66,8 @@ impl From<&ApiError> for ErrorCode {
             ApiError::PaymentNotVoidable => Self::PaymentNotVoidable,
             ApiError::PaymentNotRefundable => Self::PaymentNotRefundable,
             ApiError::MailUnavailable => Self::MailUnavailable,
-            ApiError::DatabaseUnavailable(_) | ApiError::ImageStorageUnavailable(_) => {
-                Self::ServiceUnavailable
-            }
+            ApiError::DatabaseUnavailable(_) => Self::ServiceUnavailable,
+            ApiError::ImageStorageUnavailable(_) => Self::ImageStorageUnavailable,
             ApiError::Internal(_) => Self::InternalError,
         }
     }
@@ -100,6 +100,8 @@ impl ErrorCode {
             | Self::PaymentNotRefundable
             | Self::MailUnavailable => StatusCode::CONFLICT,
             Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
+            // Not 503, which the app takes to mean that the whole server is unreachable.
+            Self::ImageStorageUnavailable => StatusCode::INSUFFICIENT_STORAGE,
             Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
         }
     }

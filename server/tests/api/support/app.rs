@@ -23,6 +23,7 @@ pub struct TestApp {
     pub database: TestDatabase,
     pub image_directory: TempDir,
     pub smtp: Arc<FakeSmtpServer>,
+    pub config: Config,
     state: AppState,
 }
 
@@ -45,10 +46,7 @@ impl TestApp {
         ]);
         edit_config(&mut config);
 
-        let server = Server::bind(&config).await.unwrap();
-        let address = server.local_addr().unwrap();
-        let state = server.state.clone();
-        tokio::spawn(server.run_until(pending()));
+        let (address, state) = start_server(&config).await;
 
         let pool = PgPoolOptions::new()
             .max_connections(4)
@@ -61,6 +59,7 @@ impl TestApp {
             database,
             image_directory,
             smtp,
+            config,
             state,
         }
     }
@@ -89,13 +88,6 @@ impl TestApp {
 
     pub async fn run_job(&self, job: Job) {
         job.run(&self.state).await.unwrap();
-    }
-
-    /// Waits until the mail queue is empty and returns the messages that were sent.
-    pub async fn flush_mail(&self) -> Vec<String> {
-        self.run_job(Job::SendMail).await;
-        wait_until(async || self.count_rows("mail_queue").await == 0).await;
-        self.smtp.get_messages()
     }
 
     pub async fn execute_sql(&self, sql: &'static str) {
@@ -129,4 +121,12 @@ impl TestApp {
         })
         .await;
     }
+}
+
+pub async fn start_server(config: &Config) -> (SocketAddr, AppState) {
+    let server = Server::bind(config).await.unwrap();
+    let address = server.local_addr().unwrap();
+    let state = server.state.clone();
+    tokio::spawn(server.run_until(pending()));
+    (address, state)
 }

@@ -31,7 +31,8 @@ impl TestShop {
     }
 
     pub async fn create_other_shop(&self) -> Self {
-        Self::register(self.app.clone(), "other@example.com").await
+        let email = format!("{}@example.com", Uuid::new_v4());
+        Self::register(self.app.clone(), &email).await
     }
 
     async fn register(app: Arc<TestApp>, email: &str) -> Self {
