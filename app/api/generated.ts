@@ -556,6 +556,7 @@ export type ErrorCode =
   | 'paymentNotRefundable'
   | 'mailUnavailable'
   | 'serviceUnavailable'
+  | 'imageStorageUnavailable'
   | 'internalError';
 export type ErrorBody = {
   code: ErrorCode;

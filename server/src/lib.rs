@@ -7,6 +7,7 @@ mod client_time;
 mod config;
 mod customers;
 mod dashboard;
+mod database;
 mod devices;
 mod error;
 mod health;

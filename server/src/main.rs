@@ -1,12 +1,19 @@
+use std::io::{IsTerminal, stdout};
+
 use anjeer_server::{Config, Server};
 use clap::Parser;
+use mimalloc::MiMalloc;
 use tokio::signal::unix::{SignalKind, signal};
+
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
     let config = Config::parse();
     tracing_subscriber::fmt()
         .with_env_filter(&config.log_filter)
+        .with_ansi(stdout().is_terminal())
         .init();
 
     let mut interrupt = signal(SignalKind::interrupt())?;

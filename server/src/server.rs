@@ -1,12 +1,13 @@
-use std::{io, net::SocketAddr, sync::Arc, time::Duration};
+use std::{io, net::SocketAddr, sync::Arc};
 
 use anyhow::Context;
 use axum::{Router, serve::ListenerExt};
-use sqlx::postgres::{PgListener, PgPoolOptions};
+use sqlx::postgres::PgListener;
 use tokio::net::{TcpListener, TcpStream};
 
 use crate::{
     config::Config,
+    database::connect_database,
     images::ImageStorage,
     jobs::start_scheduler,
     live::{self, EventHub},
@@ -14,8 +15,6 @@ use crate::{
     router::build_router,
     state::AppState,
 };
-
-const POOL_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 
 pub struct Server {
     tcp_listener: TcpListener,
@@ -27,16 +26,7 @@ pub struct Server {
 impl Server {
     /// Connects to the database, applies the migrations and binds `config.bind_address`.
     pub async fn bind(config: &Config) -> anyhow::Result<Self> {
-        let pool = PgPoolOptions::new()
-            .max_connections(config.database_pool_size.get() + 1)
-            .acquire_timeout(POOL_ACQUIRE_TIMEOUT)
-            .connect(&config.database_url)
-            .await
-            .context("cannot connect to DATABASE_URL")?;
-        sqlx::migrate!()
-            .run(&pool)
-            .await
-            .context("cannot apply the migrations")?;
+        let pool = connect_database(config).await?;
 
         let image_storage = ImageStorage::open(&config.image_directory)
             .await

@@ -5,7 +5,7 @@ use std::{
 
 use image::{
     DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, ImageResult, Limits, Rgba,
-    RgbaImage, codecs::jpeg::JpegEncoder, imageops,
+    RgbaImage, codecs::jpeg::JpegEncoder, error::LimitErrorKind, imageops,
 };
 use tokio::sync::Semaphore;
 use zune_jpeg::{JpegDecoder, zune_core::options::DecoderOptions};
@@ -26,7 +26,7 @@ const JPEG_QUALITY: u8 = 85;
 const HEIC_SIGNATURES: [&[u8]; 3] = [b"ftypheic", b"ftypheix", b"ftypmif1"];
 const CORRUPT_IMAGE_MESSAGE: &str = "This photo is damaged and cannot be read. Choose another";
 
-/// One image at a time, because decoding can take `MAX_DECODED_BYTES`.
+/// One image at a time, because a decoder's own buffers add a multiple of `MAX_DECODED_BYTES`.
 static PROCESSING_PERMITS: Semaphore = Semaphore::const_new(1);
 
 /// Encodes the upload again from its pixels, which discards all metadata.
@@ -88,7 +88,10 @@ fn is_intact_jpeg(contents: &[u8]) -> bool {
 
 fn describe_decoding_error(error: ImageError) -> ApiError {
     let message = match error {
-        ImageError::Limits(_) => "This photo is too large. Choose one of up to 8,000 pixels a side",
+        ImageError::Limits(error) if error.kind() == LimitErrorKind::DimensionError => {
+            "This photo is too large. Choose one of up to 8,000 pixels a side"
+        }
+        ImageError::Limits(_) => "This photo has too much detail to process. Choose a smaller one",
         _ => CORRUPT_IMAGE_MESSAGE,
     };
     ApiError::from_field("image", message)

@@ -23,6 +23,7 @@ pub async fn load_orders(
     shop_id: Uuid,
     order_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Order>> {
+    // The subquery hides the number of ids, so PostgreSQL caches one plan instead of replanning.
     let mut orders = sqlx::query_as!(
         Order,
         r#"
@@ -37,7 +38,7 @@ pub async fn load_orders(
                 ORDER BY received_at
             ) AS "payments!: _"
         FROM orders
-        WHERE shop_id = $1 AND id = ANY($2)
+        WHERE shop_id = $1 AND id = ANY((SELECT $2::uuid[])::uuid[])
         ORDER BY order_no DESC
         "#,
         shop_id,

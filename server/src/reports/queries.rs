@@ -64,18 +64,27 @@ pub async fn list_top_products(
             FROM orders, jsonb_array_elements(items) AS item
             WHERE shop_id = $1 AND delivered_at >= $2 AND delivered_at < $3
             GROUP BY product_id, name
+        ),
+        top_sales AS (
+            SELECT product_id::uuid, sum(qty) AS qty, sum(revenue_minor) AS revenue_minor
+            FROM sales
+            GROUP BY product_id
+            ORDER BY qty DESC, revenue_minor DESC
+            FETCH FIRST $4 ROWS WITH TIES
         )
-        SELECT product_id::uuid AS "product_id!",
-            coalesce(
-                (SELECT name FROM products WHERE id = product_id::uuid),
-                (array_agg(name ORDER BY last_order_no DESC))[1]
-            ) COLLATE "und-x-icu" AS "name!",
-            sum(qty)::bigint AS "qty!",
-            sum(revenue_minor)::bigint AS "revenue_minor!",
+        SELECT product_id AS "product_id!",
+            coalesce(products.name, (
+                SELECT name FROM sales
+                WHERE sales.product_id = top_sales.product_id::text
+                ORDER BY last_order_no DESC
+                LIMIT 1
+            )) COLLATE "und-x-icu" AS "name!",
+            qty::bigint AS "qty!",
+            revenue_minor::bigint AS "revenue_minor!",
             NULL::text AS thumbnail_url
-        FROM sales
-        GROUP BY product_id
-        ORDER BY "qty!" DESC, "revenue_minor!" DESC, "name!"
+        FROM top_sales
+        LEFT JOIN products ON products.id = top_sales.product_id
+        ORDER BY qty DESC, revenue_minor DESC, "name!"
         LIMIT $4
         "#,
         shop_id,
