@@ -5,6 +5,7 @@ use clap::Parser;
 use mimalloc::MiMalloc;
 use tokio::signal::unix::{SignalKind, signal};
 
+/// glibc keeps the freed blocks of password hashing: 650 MiB after a burst of 100 sign-ins.
 #[global_allocator]
 static ALLOCATOR: MiMalloc = MiMalloc;
 
