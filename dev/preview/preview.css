@@ -57,3 +57,43 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A page cannot set env(safe-area-inset-*), so these rules pad the element from which the app
+ * measures them: a small phone's status bar, or a tall phone's camera cut-out and home bar.
+ */
+[style*='safe-area-inset'] {
+  padding-top: 20px !important;
+}
+
+@media (min-height: 740px) and (max-width: 600px) {
+  [style*='safe-area-inset'] {
+    padding-top: 47px !important;
+    padding-bottom: 34px !important;
+  }
+
+  body::before,
+  body::after {
+    content: '';
+    position: fixed;
+    z-index: 10000;
+    left: 50%;
+    translate: -50%;
+    border-radius: 14px;
+    pointer-events: none;
+  }
+
+  body::before {
+    top: 10px;
+    width: 104px;
+    height: 28px;
+    background: #000;
+  }
+
+  body::after {
+    bottom: 8px;
+    width: 134px;
+    height: 5px;
+    background: #888;
+  }
+}
