@@ -15,4 +15,5 @@ export const limits = {
   customerNameLength: 100,
   orderNoteLength: 1000,
   orderLineCount: 200,
+  messageLength: 2000,
 };

@@ -85,6 +85,7 @@ export function startSync({ store, services, token, onNotice }: SyncOptions): ()
   });
   const unsubscribeFromNetwork = services.connectivity.subscribe((isConnected) => {
     if (isConnected) {
+      connection.reconnectNow();
       probeServer();
     } else {
       dispatch(recordServerUnreachable());

@@ -26,7 +26,7 @@ const LETTER_FOLDS: Record<string, string> = {
 
 const FOLDED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_FOLDS).join('|'), 'g');
 
-export function foldText(text: string): string {
+function foldText(text: string): string {
   return normalizeDigits(text)
     .toLowerCase()
     .normalize('NFD')

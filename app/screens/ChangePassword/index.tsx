@@ -10,11 +10,11 @@ import {
   Button,
   FormError,
   FormField,
+  getNewPasswordInputProps,
   ScrollScreen,
   Text,
   useSubmitHandler,
 } from '@/components';
-import { limits } from '@/config';
 import type { StackScreenProps } from '@/navigation/types';
 import { useToast } from '@/store';
 import { createNewPasswordSchema } from '@/utils/fieldSchemas';
@@ -69,9 +69,7 @@ export function ChangePasswordScreen({
         form={form}
         name="newPassword"
         label={t('changePassword.new')}
-        hint={t('auth.passwordHint', { count: limits.passwordLength.min })}
-        isPassword
-        autoComplete="new-password"
+        {...getNewPasswordInputProps()}
         onSubmitEditing={submitForm}
       />
     </ScrollScreen>

@@ -5,8 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { api } from '@/api';
-import { Button, FormError, FormField, TextButton, useSubmitHandler } from '@/components';
-import { limits } from '@/config';
+import {
+  Button,
+  FormError,
+  FormField,
+  getNewPasswordInputProps,
+  TextButton,
+  useSubmitHandler,
+} from '@/components';
 import { startSession, useAppDispatch } from '@/store';
 import { normalizeDigits } from '@/utils/digits';
 import { createNewPasswordSchema } from '@/utils/fieldSchemas';
@@ -53,9 +59,7 @@ export function ConfirmResetForm({ email, onResend }: ConfirmResetFormProps): Re
         form={form}
         name="newPassword"
         label={t('changePassword.new')}
-        hint={t('auth.passwordHint', { count: limits.passwordLength.min })}
-        isPassword
-        autoComplete="new-password"
+        {...getNewPasswordInputProps()}
         onSubmitEditing={submitForm}
       />
       <Button

@@ -2,10 +2,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { canTransition, type NextStatus, type Order } from '@/api';
+import { canTransition, type NextStatus, type Order, type OrderStatus } from '@/api';
 import { Button, Column, Row } from '@/components';
 
-import type { OrderSheetName } from './OrderSheets';
 import { STATUS_ICONS } from './statusIcons';
 import { useQueueTransition } from './useQueueTransition';
 
@@ -15,7 +14,7 @@ const DOUBLE_TAP_WINDOW_MS = 400;
 interface OrderActionsProps {
   order: Order;
   nextStatus: NextStatus;
-  onOpenSheet: (name: OrderSheetName) => void;
+  onOpenSheet: (targetStatus: OrderStatus) => void;
 }
 
 export function OrderActions({ order, nextStatus, onOpenSheet }: OrderActionsProps): ReactElement {
@@ -36,7 +35,7 @@ export function OrderActions({ order, nextStatus, onOpenSheet }: OrderActionsPro
       setIsLocked(true);
       void queueTransition({ status: nextStatus });
     } else {
-      onOpenSheet(nextStatus === 'Dispatched' ? 'dispatch' : 'deliver');
+      onOpenSheet(nextStatus);
     }
   }
 
@@ -46,7 +45,7 @@ export function OrderActions({ order, nextStatus, onOpenSheet }: OrderActionsPro
         <Button
           variant="secondary"
           label={t('order.cancel.open')}
-          onPress={() => onOpenSheet('cancel')}
+          onPress={() => onOpenSheet('Cancelled')}
         />
       )}
       <Column fill>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNextStatus } from '@/api';
+import { getNextStatus, type OrderStatus } from '@/api';
 import { BackHeader, QueryFallback, ScrollScreen, StatusBadge } from '@/components';
 import type { StackScreenProps } from '@/navigation/types';
 import { useFormatter, useNow, useOrder } from '@/store';
@@ -9,19 +9,19 @@ import { useFormatter, useNow, useOrder } from '@/store';
 import { CustomerCard } from './CustomerCard';
 import { ItemsCard } from './ItemsCard';
 import { OrderActions } from './OrderActions';
-import { type OrderSheetName, OrderSheets } from './OrderSheets';
 import { OrderThreads } from './OrderThreads';
 import { PaymentsCard } from './payments/PaymentsCard';
 import { ReceiptCard } from './ReceiptCard';
 import { SyncBanners } from './SyncBanners';
 import { TimelineCard } from './TimelineCard';
+import { TransitionSheets } from './TransitionSheets';
 
 export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
   const now = useNow();
   const { order, query } = useOrder(route.params.orderId);
-  const [openSheet, setOpenSheet] = useState<OrderSheetName | null>(null);
+  const [targetStatus, setTargetStatus] = useState<OrderStatus | null>(null);
 
   if (!order) {
     return (
@@ -46,7 +46,7 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
         toolbar={<SyncBanners orderId={order.id} />}
         footer={
           nextStatus && (
-            <OrderActions order={order} nextStatus={nextStatus} onOpenSheet={setOpenSheet} />
+            <OrderActions order={order} nextStatus={nextStatus} onOpenSheet={setTargetStatus} />
           )
         }
       >
@@ -57,7 +57,11 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
         {order.status !== 'Cancelled' && <ReceiptCard order={order} />}
         <OrderThreads orderId={order.id} now={now} />
       </ScrollScreen>
-      <OrderSheets order={order} openSheet={openSheet} onClose={() => setOpenSheet(null)} />
+      <TransitionSheets
+        order={order}
+        targetStatus={targetStatus}
+        onClose={() => setTargetStatus(null)}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
@@ -12,6 +12,7 @@ import {
   SearchField,
 } from '@/components';
 import type { TabScreenProps } from '@/navigation/types';
+import { useTabSearchText } from '@/navigation/useTabSearchText';
 import { selectOrderCounts, useAppSelector, useFormatter } from '@/store';
 
 import { AttentionBanner } from './AttentionBanner';
@@ -21,7 +22,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const counts = useAppSelector(selectOrderCounts, shallowEqual);
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useTabSearchText();
   const search = searchText.trim();
   const { status } = route.params;
 

@@ -1,9 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { matchesProductFilter, PRODUCT_FILTERS, type ProductFilter } from '@/api';
 import { Button, ChipGroup, DataList, LargeHeader, Screen, SearchField } from '@/components';
 import type { TabScreenProps } from '@/navigation/types';
+import { useTabSearchText } from '@/navigation/useTabSearchText';
 import { useCatalogue } from '@/store';
 import { createSearch } from '@/utils/search';
 import { joinCaption } from '@/utils/text';
@@ -14,7 +15,7 @@ import { ProductsEmptyState } from './ProductsEmptyState';
 export function ProductsScreen({ navigation, route }: TabScreenProps<'Products'>): ReactElement {
   const { t } = useTranslation();
   const { filter } = route.params;
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useTabSearchText();
   const { products, query } = useCatalogue();
 
   const searchProducts = useMemo(

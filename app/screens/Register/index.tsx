@@ -12,8 +12,8 @@ import {
   emailInputProps,
   FormError,
   FormField,
+  getNewPasswordInputProps,
 } from '@/components';
-import { limits } from '@/config';
 import type { StackScreenProps } from '@/navigation/types';
 import { startSession, useAppDispatch } from '@/store';
 import { createEmailSchema, createNewPasswordSchema } from '@/utils/fieldSchemas';
@@ -52,9 +52,7 @@ export function RegisterScreen({ navigation }: StackScreenProps<'Register'>): Re
         form={form}
         name="password"
         label={t('auth.password')}
-        hint={t('auth.passwordHint', { count: limits.passwordLength.min })}
-        isPassword
-        autoComplete="new-password"
+        {...getNewPasswordInputProps()}
         onSubmitEditing={submitForm}
       />
       <Button

@@ -5,8 +5,8 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { api, getErrorMessage } from '@/api';
-import { Banner, Column, IconButton, Row, useDiscardGuard } from '@/components';
-import { sizes, spacing, typography, useAppTheme } from '@/config';
+import { Banner, Column, FieldError, IconButton, Row, useDiscardGuard } from '@/components';
+import { limits, sizes, spacing, typography, useAppTheme } from '@/config';
 
 export function ReplyBox({ threadId }: { threadId: string }): ReactElement {
   const { t } = useTranslation();
@@ -14,6 +14,7 @@ export function ReplyBox({ threadId }: { threadId: string }): ReactElement {
   const insets = useSafeAreaInsets();
   const [draft, setDraft] = useState('');
   const text = draft.trim();
+  const isTooLong = text.length > limits.messageLength;
   const { discardSheet } = useDiscardGuard(text !== '');
   const [createMessage, { isLoading, error }] = api.useCreateMessageMutation();
   // Sending the same text again after a failure reuses its key, so that it cannot arrive twice.
@@ -42,6 +43,9 @@ export function ReplyBox({ threadId }: { threadId: string }): ReactElement {
         { borderTopColor: colors.border, paddingBottom: insets.bottom + spacing.md },
       ]}
     >
+      {isTooLong && (
+        <FieldError message={t('validation.tooLong', { count: limits.messageLength })} />
+      )}
       {error && text ? (
         <Banner
           message={getErrorMessage(error)}
@@ -65,7 +69,7 @@ export function ReplyBox({ threadId }: { threadId: string }): ReactElement {
           color="onPrimary"
           backgroundColor="primary"
           isLoading={isLoading}
-          isDisabled={!text}
+          isDisabled={!text || isTooLong}
           onPress={sendReply}
         />
       </Row>

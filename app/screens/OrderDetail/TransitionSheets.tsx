@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Order } from '@/api';
+import { canTransition, type Order, type OrderStatus } from '@/api';
 import { Sheet } from '@/components';
 import type { TransitionRequest } from '@/store';
 import { joinCaption } from '@/utils/text';
@@ -11,17 +11,23 @@ import { DeliverForm } from './DeliverForm';
 import { DispatchForm } from './DispatchForm';
 import { useQueueTransition } from './useQueueTransition';
 
-export type OrderSheetName = 'cancel' | 'dispatch' | 'deliver';
-
-interface OrderSheetsProps {
+interface TransitionSheetsProps {
   order: Order;
-  openSheet: OrderSheetName | null;
+  /** The transition whose sheet is open. */
+  targetStatus: OrderStatus | null;
   onClose: () => void;
 }
 
-export function OrderSheets({ order, openSheet, onClose }: OrderSheetsProps): ReactElement {
+export function TransitionSheets({
+  order,
+  targetStatus,
+  onClose,
+}: TransitionSheetsProps): ReactElement {
   const { t } = useTranslation();
   const queueTransition = useQueueTransition(order);
+  // Another phone may move the order while a sheet is open.
+  const openStatus =
+    targetStatus && canTransition(order.status, targetStatus) ? targetStatus : null;
   const sheetProps = {
     caption: joinCaption(t('order.title', { orderNo: order.orderNo }), order.customerName),
     onClose,
@@ -34,13 +40,21 @@ export function OrderSheets({ order, openSheet, onClose }: OrderSheetsProps): Re
 
   return (
     <>
-      <Sheet {...sheetProps} isVisible={openSheet === 'cancel'} title={t('order.cancel.title')}>
+      <Sheet {...sheetProps} isVisible={openStatus === 'Cancelled'} title={t('order.cancel.title')}>
         <CancelForm order={order} onSubmit={submitTransition} />
       </Sheet>
-      <Sheet {...sheetProps} isVisible={openSheet === 'dispatch'} title={t('order.dispatch.title')}>
+      <Sheet
+        {...sheetProps}
+        isVisible={openStatus === 'Dispatched'}
+        title={t('order.dispatch.title')}
+      >
         <DispatchForm onSubmit={submitTransition} />
       </Sheet>
-      <Sheet {...sheetProps} isVisible={openSheet === 'deliver'} title={t('order.deliver.title')}>
+      <Sheet
+        {...sheetProps}
+        isVisible={openStatus === 'Delivered'}
+        title={t('order.deliver.title')}
+      >
         <DeliverForm order={order} onSubmit={submitTransition} />
       </Sheet>
     </>
