@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -25,19 +26,26 @@ export function PhotoOverlay({
   footer,
   children,
   onClose,
-}: PhotoOverlayProps): ReactElement {
+}: PhotoOverlayProps): ReactElement | null {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
 
+  // A tapped notification opens its record, which the overlay must not cover.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <Portal theme={darkTheme}>
       <StatusBar barStyle="light-content" />
