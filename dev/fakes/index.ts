@@ -3,4 +3,3 @@ export { SETTINGS_URL } from './links';
 export { createFakePhotos } from './photos';
 export { createFakePush } from './push';
 export { createFakeServices, FAKE_COORDINATES, type FakeServices } from './services';
-export { createMemoryStorage } from './storage';
