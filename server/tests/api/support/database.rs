@@ -16,7 +16,10 @@ pub struct TestDatabase {
 impl TestDatabase {
     pub async fn create() -> Self {
         let name = format!("anjeer_test_{}", Uuid::new_v4().simple());
-        execute_admin_sql(format!("CREATE DATABASE {name}")).await;
+        execute_admin_sql(format!(
+            "CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
+        ))
+        .await;
         let mut url = Url::parse(&get_admin_url()).unwrap();
         url.set_path(&name);
         Self {

@@ -61,9 +61,9 @@ async fn each_supported_format_is_detected_by_content() {
 
 #[tokio::test]
 async fn large_image_is_reduced_to_1200_pixels() {
-    let stored = store_image(build_png(4000, 3000)).await;
+    let stored = store_image(build_camera_jpeg(4000, 3000)).await;
 
-    assert_eq!(decode_image(&stored).dimensions(), (1200, 900));
+    assert_eq!(decode_image(&stored).dimensions(), (900, 1200));
 }
 
 #[tokio::test]

@@ -4,8 +4,8 @@ use uuid::Uuid;
 
 use crate::support::{TestShop, assert_constraint_violation};
 
-const GRANTS: &str = include_str!("../../storefront_grants.sql");
-const DOCUMENTATION: &str = include_str!("../../../docs/storefront.md");
+const GRANTS: &str = include_str!("../../../storefront_grants.sql");
+const DOCUMENTATION: &str = include_str!("../../../../docs/storefront.md");
 const INSUFFICIENT_PRIVILEGE: &str = "42501";
 
 /// Roles belong to the whole cluster, so this one exists only until the transaction rolls back.

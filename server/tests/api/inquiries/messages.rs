@@ -65,12 +65,22 @@ async fn customer_message_publishes_a_thread_event() {
 }
 
 #[tokio::test]
-async fn reply_does_not_alert_the_vendor() {
+async fn reply_is_from_the_vendor() {
     let (shop, thread_id) = TestShop::spawn_with_thread().await;
 
     let response = shop.post_reply(thread_id, json!({"text": "Yes"})).await;
 
     assert_fields(&response.body, json!({"from": "vendor", "text": "Yes"}));
+}
+
+#[tokio::test]
+async fn reply_does_not_alert_the_vendor() {
+    let (shop, thread_id) = TestShop::spawn_with_thread().await;
+
+    shop.post_reply(thread_id, json!({"text": "Yes"}))
+        .await
+        .expect_success();
+
     assert_eq!(shop.get_thread(thread_id).await["unreadForVendor"], 0);
     assert!(shop.list_notices("inquiry").await.is_empty());
 }

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use crate::support::{EMAIL, TestApp, TestShop, TestSocket};
+use crate::support::TestShop;
 
 #[tokio::test]
 async fn storefront_order_publishes_an_order_event() {
@@ -40,48 +40,6 @@ async fn confirmation_publishes_product_and_order_events() {
         socket.receive_event().await,
         json!({"type": "order", "id": order_id})
     );
-}
-
-#[tokio::test]
-async fn ping_is_answered_with_pong() {
-    let shop = TestShop::spawn().await;
-    let mut socket = shop.open_socket().await;
-
-    socket.send_json(json!({"type": "ping"})).await;
-
-    assert_eq!(socket.receive_event().await, json!({"type": "pong"}));
-}
-
-#[tokio::test]
-async fn invalid_token_closes_the_socket() {
-    let app = TestApp::spawn().await;
-
-    let mut socket = TestSocket::connect(app.address, Some("invalid")).await;
-
-    assert_eq!(socket.receive_close_code().await, 4401);
-}
-
-#[tokio::test]
-async fn missing_shop_closes_the_socket() {
-    let app = TestApp::spawn().await;
-    let api = app.register_vendor(EMAIL).await;
-
-    let mut socket = TestSocket::connect(app.address, api.token.as_deref()).await;
-
-    assert_eq!(socket.receive_close_code().await, 4404);
-}
-
-#[tokio::test]
-async fn logout_closes_the_socket() {
-    let shop = TestShop::spawn().await;
-    let mut socket = shop.open_socket().await;
-
-    shop.api
-        .post("/auth/logout", json!({}))
-        .await
-        .expect_success();
-
-    assert_eq!(socket.receive_close_code().await, 4401);
 }
 
 #[tokio::test]

@@ -1,0 +1,3 @@
+mod cleanup;
+mod mail_queue;
+mod order_summary;

@@ -1,0 +1,3 @@
+mod creation;
+mod read_state;
+mod settings;

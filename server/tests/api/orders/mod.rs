@@ -1,0 +1,6 @@
+mod listing;
+mod manual;
+mod search;
+mod stock;
+mod storefront;
+mod transitions;

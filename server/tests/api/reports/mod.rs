@@ -1,0 +1,4 @@
+mod export;
+mod periods;
+mod summary;
+mod sums;
