@@ -11,12 +11,14 @@ use crate::config::Config;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_UNCHECKED_IDLE_TIME: Duration = Duration::from_secs(1);
 
-/// Opens the connection pool and applies the migrations.
+/// Applies the migrations and opens the connection pool.
 pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions = config
         .database_url
         .parse()
         .context("invalid DATABASE_URL")?;
+    apply_migrations(&options).await?;
+
     let pool = PgPoolOptions::new()
         .max_connections(config.database_pool_size.get() + 1)
         .acquire_timeout(ACQUIRE_TIMEOUT)
@@ -25,14 +27,20 @@ pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
             Box::pin(ping_if_idle(connection, metadata.idle_for))
         })
         // JIT compilation takes longer than any of these queries takes to run.
-        .connect_with(options.options([("jit", "off")]))
+        .connect_lazy_with(options.options([("jit", "off")]));
+    Ok(pool)
+}
+
+/// Connects directly, because a pool reports a refused connection only as a timeout.
+async fn apply_migrations(options: &PgConnectOptions) -> anyhow::Result<()> {
+    let mut connection = PgConnection::connect_with(options)
         .await
         .context("cannot connect to DATABASE_URL")?;
     sqlx::migrate!()
-        .run(&pool)
+        .run(&mut connection)
         .await
         .context("cannot apply the migrations")?;
-    Ok(pool)
+    Ok(connection.close().await?)
 }
 
 /// By default SQLx pings before every use, which adds a round trip to each query under load.
