@@ -1,5 +1,7 @@
 //! Normalization and validation rules for fields that several requests share.
 
+use std::ops::RangeInclusive;
+
 use chrono::NaiveDate;
 use serde::{Deserialize, Deserializer, de::Error};
 use validator::{ValidateEmail, ValidationError};
@@ -45,6 +47,15 @@ pub fn check_rule(is_valid: bool, message: &'static str) -> ValidationResult {
     }
 }
 
+/// Counts characters, as PostgreSQL's `char_length` does.
+pub fn check_length(
+    text: &str,
+    lengths: RangeInclusive<usize>,
+    message: &'static str,
+) -> ValidationResult {
+    check_rule(lengths.contains(&text.chars().count()), message)
+}
+
 pub fn validate_email(email: &str) -> ValidationResult {
     check_rule(email.validate_email(), "Enter a valid email address")
 }
@@ -62,24 +73,15 @@ pub fn validate_phone(phone: &str) -> ValidationResult {
 }
 
 pub fn validate_address(address: &str) -> ValidationResult {
-    check_rule(
-        (1..=500).contains(&address.chars().count()),
-        "Enter an address of up to 500 characters",
-    )
+    check_length(address, 1..=500, "Enter an address of up to 500 characters")
 }
 
 pub fn validate_customer_name(name: &str) -> ValidationResult {
-    check_rule(
-        (1..=100).contains(&name.chars().count()),
-        "Enter a name of up to 100 characters",
-    )
+    check_length(name, 1..=100, "Enter a name of up to 100 characters")
 }
 
 pub fn validate_search(search: &str) -> ValidationResult {
-    check_rule(
-        search.chars().count() <= 100,
-        "Search for up to 100 characters",
-    )
+    check_length(search, 0..=100, "Search for up to 100 characters")
 }
 
 pub fn validate_date(date: &NaiveDate) -> ValidationResult {

@@ -25,6 +25,7 @@ pub struct PageQuery {
 }
 
 impl PageQuery {
+    /// Returns `None` for the first page.
     pub fn parse_cursor<C: FromStr>(&self) -> ApiResult<Option<C>> {
         let cursor = self.cursor.as_deref().map(str::parse).transpose();
         cursor.map_err(|_| ApiError::from_field("cursor", "cursor must be a page's nextCursor"))

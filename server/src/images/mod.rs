@@ -1,4 +1,4 @@
-//! Product photos: `upload` → `processing` → `storage`, with their order in the database.
+//! Product photos: `upload` → `processing` → `storage`, with each product's list in `gallery`.
 
 mod gallery;
 mod model;

@@ -5,8 +5,8 @@ use uuid::Uuid;
 use validator::Validate;
 
 use crate::http::input::{
-    ValidationResult, check_rule, trim_optional_text, trim_text, validate_amount_limit,
-    validate_idempotency_key, validate_pack_count,
+    ValidationResult, check_length, check_rule, trim_optional_text, trim_text,
+    validate_amount_limit, validate_idempotency_key, validate_pack_count,
 };
 
 #[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
@@ -119,15 +119,13 @@ pub struct UpdateProductRequest {
 }
 
 fn validate_name(name: &str) -> ValidationResult {
-    check_rule(
-        (2..=80).contains(&name.chars().count()),
-        "Enter a name of 2 to 80 characters",
-    )
+    check_length(name, 2..=80, "Enter a name of 2 to 80 characters")
 }
 
 fn validate_description(description: &str) -> ValidationResult {
-    check_rule(
-        description.chars().count() <= 1000,
+    check_length(
+        description,
+        0..=1000,
         "Keep the description within 1,000 characters",
     )
 }

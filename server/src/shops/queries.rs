@@ -11,7 +11,7 @@ use crate::{
 
 /// Begins a transaction that writes the shop's records.
 ///
-/// Every writer locks in the same order: the shop, then an order, then products by id.
+/// Every writer locks in the same order: the shop, then an order or thread, then products by id.
 /// Without the shop lock, a writer would deadlock with the cascade of a shop deletion.
 pub async fn begin_shop_transaction(
     pool: &PgPool,
