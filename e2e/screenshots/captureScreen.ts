@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import type { Credentials } from '@/api/generated';
@@ -7,6 +7,15 @@ import { ROOT_DIRECTORY } from '../../dev/backend/config';
 import { DEMO_CREDENTIALS } from '../../dev/demo/shop';
 import { signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { collectConsoleProblems } from './consoleProblems';
+
+export function getSkeleton(page: Page): Locator {
+  return page.getByRole('progressbar', { name: 'Loading' });
+}
+
+export async function waitForContent(page: Page): Promise<void> {
+  await expect(getSkeleton(page)).toHaveCount(0);
+}
 
 /** Animations run in JavaScript, where Playwright cannot skip them, so wait for equal frames. */
 async function takeStableScreenshot(page: Page, filePath: string): Promise<void> {
@@ -27,18 +36,24 @@ export function captureScreen(
   openScreen: (page: Page, credentials: Credentials) => Promise<void>,
 ): void {
   test(name, async ({ page, credentials }, { project }) => {
+    const consoleProblems = collectConsoleProblems(page);
     await openScreen(page, credentials);
 
     const fileName = `${name}.${project.name}.png`;
     await takeStableScreenshot(page, path.join(ROOT_DIRECTORY, 'screenshots', fileName));
+    expect(consoleProblems).toEqual([]);
   });
 }
 
-/** Starts on the demo shop's Dashboard. Captures share that shop, so they must not change it. */
-export function captureDemoScreen(name: string, openScreen: (page: Page) => Promise<void>): void {
+/** Starts on a seeded shop's Dashboard. Captures share that shop, so they must not change it. */
+export function captureDemoScreen(
+  name: string,
+  openScreen: (page: Page) => Promise<void>,
+  credentials: Credentials = DEMO_CREDENTIALS,
+): void {
   captureScreen(name, async (page) => {
-    await signIn(page, DEMO_CREDENTIALS);
+    await signIn(page, credentials);
     await openScreen(page);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await waitForContent(page);
   });
 }

@@ -50,11 +50,17 @@ captureScreen('shop-setup-currency-sheet', async (page, credentials) => {
   await getButton(page, /^Currency/).click();
 });
 
-for (const tab of ['Dashboard', 'Orders', 'Products', 'Inquiries'] as const) {
-  captureScreen(`${tab.toLowerCase()}-empty`, async (page, credentials) => {
+function captureEmptyScreen(name: string, openScreen: (page: Page) => Promise<void>): void {
+  captureScreen(`${name}-empty`, async (page, credentials) => {
     await fillShopSetup(page, credentials);
     await getButton(page, 'Open my shop').click();
     await getText(page, 'Add your first product').waitFor();
-    await openTab(page, tab);
+    await openScreen(page);
   });
 }
+
+for (const tab of ['Dashboard', 'Orders', 'Products', 'Inquiries'] as const) {
+  captureEmptyScreen(tab.toLowerCase(), (page) => openTab(page, tab));
+}
+
+captureEmptyScreen('notifications', (page) => getButton(page, 'Notifications').click());

@@ -1,6 +1,6 @@
-import { openTab } from '../support/actions';
+import { openTab, TAB_NAMES } from '../support/actions';
 import { captureDemoScreen } from './captureScreen';
 
-for (const tab of ['Dashboard', 'Orders', 'Products', 'Inquiries', 'Settings'] as const) {
+for (const tab of TAB_NAMES) {
   captureDemoScreen(tab.toLowerCase(), (page) => openTab(page, tab));
 }

@@ -2,7 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Credentials, OrderStatus } from '@/api/generated';
 
-type TabName = 'Dashboard' | 'Orders' | 'Products' | 'Inquiries' | 'Settings';
+export const TAB_NAMES = ['Dashboard', 'Orders', 'Products', 'Inquiries', 'Settings'] as const;
+
+type TabName = (typeof TAB_NAMES)[number];
 
 export function getButton(page: Page | Locator, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -108,7 +110,7 @@ export async function deleteProduct(page: Page, name: string): Promise<void> {
 
 export async function openThread(page: Page, customerName: string): Promise<void> {
   await openTab(page, 'Inquiries');
-  await page.getByRole('button', { name: customerName }).click();
+  await page.getByRole('button', { name: customerName }).first().click();
 }
 
 export async function goBack(page: Page): Promise<void> {
