@@ -15,7 +15,14 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
     return null;
   }
   return (
-    <View aria-hidden style={[styles.badge, { backgroundColor: colors.primary }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.badge,
+        count > MAX_COUNT && styles.wideBadge,
+        { backgroundColor: colors.primary },
+      ]}
+    >
       <Text variant="tab" color="onPrimary" allowFontScaling={false}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
@@ -36,4 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  wideBadge: { right: -10 },
 });

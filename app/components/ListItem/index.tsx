@@ -29,7 +29,7 @@ export function ListItem({ lineCount = 2, ...props }: ListItemProps): ReactEleme
     <Row>
       {props.leading}
       <Column fill>
-        <Row gap="sm">
+        <Row gap="sm" align="flex-start">
           <Text
             variant={props.isEmphasized ? 'bodyBold' : 'bodyMedium'}
             numberOfLines={lineCount}
@@ -59,7 +59,7 @@ export function ListItem({ lineCount = 2, ...props }: ListItemProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   captionLine: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
   caption: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNextStatus, type OrderStatus } from '@/api';
-import { BackHeader, QueryFallback, ScrollScreen, StatusBadge } from '@/components';
+import { BackHeader, BlockSkeleton, QueryFallback, ScrollScreen, StatusBadge } from '@/components';
 import type { StackScreenProps } from '@/navigation/types';
 import { useFormatter, useNow, useOrder } from '@/store';
 
@@ -16,6 +16,8 @@ import { SyncBanners } from './SyncBanners';
 import { TimelineCard } from './TimelineCard';
 import { TransitionSheets } from './TransitionSheets';
 
+const SKELETON_ROWS = [{ height: 90 }, { height: 116 }, { height: 224 }, { height: 68 }];
+
 export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
@@ -26,7 +28,7 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
   if (!order) {
     return (
       <ScrollScreen header={<BackHeader title={t('order.fallbackTitle')} />}>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<BlockSkeleton rows={SKELETON_ROWS} />} />
       </ScrollScreen>
     );
   }

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Caption, Column, Row, Text } from '@/components';
+import { Column, Row, Text } from '@/components';
 import { radii, useAppTheme } from '@/config';
 
 interface RankedRowProps {
   leading: ReactNode;
   title: string;
   value: string;
-  /** A second figure, after the bar. */
-  secondaryValue?: string;
+  /** Follows the bar. It needs one width in all rows of a list, or their bars differ in scale. */
+  barAccessory?: ReactNode;
   /** The length of the bar, from 0 to 1. */
   ratio: number;
 }
@@ -18,7 +18,7 @@ export function RankedRow({
   leading,
   title,
   value,
-  secondaryValue,
+  barAccessory,
   ratio,
 }: RankedRowProps): ReactElement {
   const { colors } = useAppTheme();
@@ -41,11 +41,7 @@ export function RankedRow({
               style={[styles.bar, { width: `${ratio * 100}%`, backgroundColor: colors.primary }]}
             />
           </View>
-          {secondaryValue ? (
-            <Caption align="right" style={styles.secondaryValue}>
-              {secondaryValue}
-            </Caption>
-          ) : null}
+          {barAccessory}
         </Row>
       </Column>
     </Row>
@@ -56,6 +52,4 @@ const styles = StyleSheet.create({
   barLine: { minHeight: 18 },
   track: { flex: 1, borderRadius: radii.pill },
   bar: { height: 6, minWidth: 6, borderRadius: radii.pill },
-  // Gives the tracks of a list one length.
-  secondaryValue: { minWidth: 80 },
 });

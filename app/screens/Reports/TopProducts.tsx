@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { TopProduct } from '@/api';
-import { MenuCard, ProductImage, SectionHeader } from '@/components';
+import { Caption, MenuCard, ProductImage, SectionHeader } from '@/components';
 import { useFormatter } from '@/store';
 
 import { RankedRow } from './RankedRow';
 
+const CAPTION_DIGIT_WIDTH = 7.5;
+
 export function TopProducts({ products }: { products: TopProduct[] }): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney, formatPackCount } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const [bestSeller] = products;
+  const revenueLengths = products.map((product) => formatMoney(product.revenueMinor).length);
+  const revenueWidth = Math.max(...revenueLengths) * CAPTION_DIGIT_WIDTH * fontScale;
 
   if (!bestSeller) {
     return null;
@@ -25,7 +31,11 @@ export function TopProducts({ products }: { products: TopProduct[] }): ReactElem
             leading={<ProductImage url={product.thumbnailUrl} size={40} />}
             title={product.name}
             value={formatPackCount(product.qty)}
-            secondaryValue={formatMoney(product.revenueMinor)}
+            barAccessory={
+              <Caption align="right" style={{ minWidth: revenueWidth }}>
+                {formatMoney(product.revenueMinor)}
+              </Caption>
+            }
             ratio={product.qty / bestSeller.qty}
           />
         ))}

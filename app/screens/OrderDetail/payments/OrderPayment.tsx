@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getPaymentStatus, type OrderStatus, type Payment } from '@/api';
 import { Column, PaymentRow, Row, Sheet, TextButton } from '@/components';
 import { spacing } from '@/config';
-import { selectOutboxEntries, useAppSelector, useFormatter } from '@/store';
+import { selectOutboxEntries, selectQueuedOrderIds, useAppSelector, useFormatter } from '@/store';
 import { joinCaption } from '@/utils/text';
 
 import { RefundSheet } from './RefundSheet';
@@ -23,6 +23,11 @@ export function OrderPayment({ payment, orderStatus, now }: OrderPaymentProps): 
   const [openSheet, setOpenSheet] = useState<'void' | 'refund' | null>(null);
   const isQueued = useAppSelector((state) =>
     selectOutboxEntries(state).some(({ id }) => id === payment.id),
+  );
+
+  // A void or refund goes straight to the server, which must first have the queued changes.
+  const hasQueuedChanges = useAppSelector((state) =>
+    selectQueuedOrderIds(state).includes(payment.orderId),
   );
 
   const status = getPaymentStatus(payment, orderStatus);
@@ -45,7 +50,7 @@ export function OrderPayment({ payment, orderStatus, now }: OrderPaymentProps): 
           payment.voidReason,
         )}
       />
-      {!isQueued && (canRefund || canVoid) && (
+      {!hasQueuedChanges && (canRefund || canVoid) && (
         <Row gap="xl" style={styles.actions}>
           {canVoid && (
             <TextButton
