@@ -7,7 +7,7 @@ interface Page<Item> {
 export interface QueryState {
   error?: unknown;
   isFetching: boolean;
-  refetch: () => PromiseLike<unknown>;
+  refetch: () => PromiseLike<{ error?: unknown }>;
 }
 
 export interface PagedQueryState extends QueryState {
