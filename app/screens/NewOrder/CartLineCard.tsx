@@ -69,7 +69,9 @@ export function CartLineCard({ form, index, line, onRemove }: CartLineCardProps)
             style={[styles.quantity, { color: colors.text }]}
           />
         </Stepper>
-        <Text variant="bodyBold">{formatMoney(lineMinor)}</Text>
+        <Text variant="bodyBold" style={styles.lineTotal}>
+          {formatMoney(lineMinor)}
+        </Text>
       </Row>
       {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
     </Card>
@@ -80,7 +82,8 @@ const { fontFamily, fontSize } = typography.button;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  quantityRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  quantityRow: { flexWrap: 'wrap' },
+  lineTotal: { marginLeft: 'auto' },
   quantity: {
     fontFamily,
     fontSize,

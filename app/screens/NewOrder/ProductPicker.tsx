@@ -11,6 +11,7 @@ import {
   ListItem,
   ProductImage,
   SearchSheetBody,
+  StockBadge,
   Touchable,
 } from '@/components';
 import { useCatalogue, useFormatter } from '@/store';
@@ -21,7 +22,7 @@ import type { Cart } from './useCart';
 
 export function ProductPicker({ cart, onDone }: { cart: Cart; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber, formatPackSize } = useFormatter();
+  const { formatMoney, formatPackSize } = useFormatter();
   const { products, query } = useCatalogue();
   const [searchText, setSearchText] = useState('');
   const searchProducts = useMemo(
@@ -31,7 +32,6 @@ export function ProductPicker({ cart, onDone }: { cart: Cart; onDone: () => void
 
   function renderProduct(product: Product): ReactElement {
     const isPicked = cart.hasProduct(product);
-    const stockLevel = product.stockPacks > 0 ? 'inStock' : 'outOfStock';
     return (
       <Touchable
         role="checkbox"
@@ -42,11 +42,8 @@ export function ProductPicker({ cart, onDone }: { cart: Cart; onDone: () => void
           <ListItem
             leading={<ProductImage url={product.thumbnailUrl} />}
             title={product.name}
-            caption={joinCaption(
-              formatPackSize(product),
-              formatMoney(product.priceMinor),
-              t(`stockLevel.${stockLevel}`, { packs: formatNumber(product.stockPacks) }),
-            )}
+            caption={joinCaption(formatPackSize(product), formatMoney(product.priceMinor))}
+            captionAccessory={<StockBadge product={product} />}
             trailing={
               <Icon
                 name={isPicked ? 'check-circle' : 'plus-circle-outline'}
