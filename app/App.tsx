@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
-import { AppThemeProvider } from '@/components';
+import { AppThemeProvider, DoubleTapGuard } from '@/components';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { type Services, ServicesProvider } from '@/services';
 import { createStore, restoreCache } from '@/store';
@@ -26,7 +26,9 @@ export function App({ services }: { services: Services }): ReactElement {
                 onBeforeLift={() => store.dispatch(restoreCache())}
               >
                 <AppThemeProvider>
-                  <RootNavigator />
+                  <DoubleTapGuard>
+                    <RootNavigator />
+                  </DoubleTapGuard>
                 </AppThemeProvider>
               </PersistGate>
             </StoreProvider>

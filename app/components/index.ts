@@ -14,6 +14,7 @@ export * from './DataList';
 export * from './DatePicker';
 export * from './DiscardGuard';
 export * from './Divider';
+export * from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './Field';
 export * from './Figure';

@@ -67,6 +67,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Inquiries"
         component={InquiriesScreen}
+        initialParams={{ status: 'Open' }}
         options={getTabOptions('Inquiries', unreadCount)}
       />
       <Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions('Settings')} />

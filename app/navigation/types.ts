@@ -2,13 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { OrderStatus, ProductFilter } from '@/api';
+import type { OrderStatus, ProductFilter, ThreadStatus } from '@/api';
 
 export type TabParamList = {
   Dashboard: undefined;
   Orders: { status: OrderStatus };
   Products: { filter: ProductFilter };
-  Inquiries: undefined;
+  Inquiries: { status: ThreadStatus };
   Settings: undefined;
 };
 

@@ -17,5 +17,6 @@ export * from './ShopProvider';
 export * from './toastSlice';
 export * from './useCatalogue';
 export * from './useIsAppActive';
+export * from './useMarkNoticesRead';
 export * from './useNow';
 export * from './useTrimPagesOnUnmount';

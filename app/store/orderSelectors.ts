@@ -4,7 +4,7 @@ import { api, getOrderRevision, getPageItems, type Order } from '@/api';
 
 import type { RootState } from './createStore';
 import { moveOrderCount, overlayOrder } from './orderOverlay';
-import { selectOutboxEntries } from './outboxSelectors';
+import { selectOutboxEntries, selectRejections } from './outboxSelectors';
 
 function collectOrderCopies(state: Pick<RootState, 'api'>): Order[] {
   const detailCopies = api.util
@@ -38,6 +38,14 @@ export const selectOrders = createSelector(
   (cachedOrders, entries) =>
     new Map([...cachedOrders].map(([id, order]) => [id, overlayOrder(order, entries)])),
 );
+
+/** A rejection for lack of stock says nothing true once its order has left Pending. */
+export function selectOutdatedRejectionId(state: RootState): string | undefined {
+  return selectRejections(state).find(({ orderId, error }) => {
+    const status = selectCachedOrders(state).get(orderId)?.status ?? 'Pending';
+    return error.code === 'insufficientStock' && status !== 'Pending';
+  })?.id;
+}
 
 export const selectQueuedOrderIds = createSelector([selectOutboxEntries], (entries) => [
   ...new Set(entries.map((entry) => entry.orderId)),

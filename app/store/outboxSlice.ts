@@ -49,14 +49,16 @@ export const outboxSlice = createSlice({
     removeEntry(state, { payload: entryId }: PayloadAction<string>) {
       state.entries = state.entries.filter(({ id }) => id !== entryId);
     },
-    /** Also drops the order's later transitions, which assumed that this entry would succeed. */
+    /** A rejected transition also drops the order's later ones, which depend on it. */
     rejectEntry(state, action: PayloadAction<{ entry: OutboxEntry; error: ErrorBody }>) {
       const { entry, error } = action.payload;
       const remainingEntries: OutboxEntry[] = [];
       const droppedStatuses: OrderStatus[] = [];
 
       for (const otherEntry of state.entries.filter(({ id }) => id !== entry.id)) {
-        if (otherEntry.orderId === entry.orderId && otherEntry.change.kind === 'transition') {
+        const followsRejectedTransition =
+          entry.change.kind === 'transition' && otherEntry.orderId === entry.orderId;
+        if (followsRejectedTransition && otherEntry.change.kind === 'transition') {
           droppedStatuses.push(otherEntry.change.request.status);
         } else {
           remainingEntries.push(otherEntry);

@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { api, type Notice } from '@/api';
 import { useServices } from '@/services';
 import {
+  dismissRejection,
+  selectOutdatedRejectionId,
   selectToken,
   selectVendor,
   useAppSelector,
@@ -51,6 +53,13 @@ export function SyncManager(): null {
       handleNotices(latestNotices);
     }
   }, [latestNotices]);
+
+  const outdatedRejectionId = useAppSelector(selectOutdatedRejectionId);
+  useEffect(() => {
+    if (outdatedRejectionId) {
+      store.dispatch(dismissRejection(outdatedRejectionId));
+    }
+  }, [store, outdatedRejectionId]);
 
   usePushRegistration();
 

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { api, type Product } from '@/api';
+import { api, getErrorResponse, type Product } from '@/api';
 import { useFormatter, useToast } from '@/store';
 
 import { Button } from '../Button';
@@ -35,7 +35,7 @@ export function AdjustStockForm({ product, onSaved }: AdjustStockFormProps): Rea
   const formatter = useFormatter();
   const showToast = useToast();
   const [createStockChange] = api.useCreateStockChangeMutation();
-  const [idempotencyKey] = useState(() => nanoid());
+  const [idempotencyKey, setIdempotencyKey] = useState(() => nanoid());
 
   const schema = createAdjustmentSchema(formatter, product.stockPacks);
   const form = useForm({
@@ -52,12 +52,20 @@ export function AdjustStockForm({ product, onSaved }: AdjustStockFormProps): Rea
 
   const submitForm = useSubmitHandler(form, async (values) => {
     const createStockChangeRequest = { ...values, idempotencyKey };
-    const { name, stockPacks } = await createStockChange({
-      id: product.id,
-      createStockChangeRequest,
-    }).unwrap();
-    showToast(t('stock.saved', { name, count: stockPacks }));
-    onSaved();
+    try {
+      const { name, stockPacks } = await createStockChange({
+        id: product.id,
+        createStockChangeRequest,
+      }).unwrap();
+      showToast(t('stock.saved', { name, count: stockPacks }));
+      onSaved();
+    } catch (error) {
+      // An attempt whose response was lost used up the key, so saving again is a new change.
+      if (getErrorResponse(error)?.body.code === 'alreadySaved') {
+        setIdempotencyKey(nanoid());
+      }
+      throw error;
+    }
   });
 
   return (

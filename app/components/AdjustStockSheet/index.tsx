@@ -29,6 +29,7 @@ export function AdjustStockSheet({
   return (
     <Sheet
       {...sheetProps}
+      hasForm
       title={t('stock.adjust')}
       caption={joinCaption(product.name, formatPackSize(product))}
     >

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { type ColorName, radii, sizes, spacing, typography, useAppTheme } from '@/config';
 
+import { ButtonLock, useLockButtons } from '../DoubleTapGuard';
 import { Icon, type IconName } from '../Icon';
 
 const VARIANT_COLORS = {
@@ -33,32 +34,37 @@ export function Button({
   isDisabled,
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const lockButtons = useLockButtons();
   const variantColors = VARIANT_COLORS[variant];
   const isPill = shape === 'pill';
 
   function handlePress(): void {
     if (!isLoading) {
+      lockButtons();
       onPress();
     }
   }
 
   return (
-    <PaperButton
-      mode="contained"
-      accessibilityLabel={label}
-      onPress={handlePress}
-      loading={isLoading}
-      disabled={isDisabled}
-      icon={icon && (() => <Icon name={icon} color={variantColors.label} />)}
-      buttonColor={colors[variantColors.background]}
-      textColor={colors[variantColors.label]}
-      maxFontSizeMultiplier={1.3}
-      style={isPill ? styles.pill : styles.block}
-      contentStyle={isPill ? styles.pillContent : styles.blockContent}
-      labelStyle={isPill ? styles.pillLabel : styles.blockLabel}
-    >
-      {label}
-    </PaperButton>
+    <View>
+      <PaperButton
+        mode="contained"
+        accessibilityLabel={label}
+        onPress={handlePress}
+        loading={isLoading}
+        disabled={isDisabled}
+        icon={icon && (() => <Icon name={icon} color={variantColors.label} />)}
+        buttonColor={colors[variantColors.background]}
+        textColor={colors[variantColors.label]}
+        maxFontSizeMultiplier={1.3}
+        style={isPill ? styles.pill : styles.block}
+        contentStyle={isPill ? styles.pillContent : styles.blockContent}
+        labelStyle={isPill ? styles.pillLabel : styles.blockLabel}
+      >
+        {label}
+      </PaperButton>
+      <ButtonLock />
+    </View>
   );
 }
 

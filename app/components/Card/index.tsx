@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii, spacing, useAppTheme } from '@/config';
 
+import { useLockButtons } from '../DoubleTapGuard';
 import { Touchable } from '../Touchable';
 
 interface CardProps {
@@ -14,11 +15,17 @@ interface CardProps {
 
 export function Card({ children, variant = 'card', onPress, style }: CardProps): ReactElement {
   const { colors } = useAppTheme();
+  const lockButtons = useLockButtons();
   const cardStyle = [styles[variant], { backgroundColor: colors[variant] }, style];
+
+  function handlePress(): void {
+    lockButtons();
+    onPress?.();
+  }
 
   if (onPress) {
     return (
-      <Touchable onPress={onPress} style={cardStyle}>
+      <Touchable onPress={handlePress} style={cardStyle}>
         {children}
       </Touchable>
     );

@@ -5,8 +5,13 @@ import { type ColorName, typography } from '@/config';
 
 import { Text } from '../Text';
 
-// Average width of a Roboto Bold digit or separator, as a share of the font size.
-const CHARACTER_WIDTH_RATIO = 0.56;
+/** An upper bound of the character's width in Roboto Bold, in ems. */
+function getCharacterWidth(character: string): number {
+  if (/[.,\s]/.test(character)) {
+    return 0.32;
+  }
+  return /\d/.test(character) ? 0.6 : 0.8;
+}
 
 interface FigureProps {
   value: string;
@@ -17,7 +22,8 @@ interface FigureProps {
 /** A large amount that shrinks to fit its line, since a truncated figure would mislead. */
 export function Figure({ value, variant = 'amount', color }: FigureProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const fittingFontSize = width > 0 ? width / (value.length * CHARACTER_WIDTH_RATIO) : Infinity;
+  const widthInEms = Array.from(value, getCharacterWidth).reduce((sum, ems) => sum + ems, 0);
+  const fittingFontSize = width > 0 ? width / widthInEms : Infinity;
   const fontSize = Math.min(typography[variant].fontSize, fittingFontSize);
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { radii, spacing, useAppTheme } from '@/config';
 
+import { MountLock } from '../DoubleTapGuard';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Caption, Text } from '../Text';
@@ -24,6 +25,8 @@ export interface SheetControlProps {
 interface SheetProps extends SheetControlProps {
   title: string;
   caption?: string;
+  /** A tap outside then only hides the keyboard, so that it cannot discard what was typed. */
+  hasForm?: boolean;
   /** Mounted only while the sheet is on screen, so a form in it starts afresh each time. */
   children: ReactNode;
 }
@@ -34,6 +37,7 @@ export function Sheet({
   onHidden,
   title,
   caption,
+  hasForm,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -50,8 +54,7 @@ export function Sheet({
   return (
     <Modal
       isVisible={isVisible}
-      // A tap meant to hide the keyboard must not discard what was typed.
-      onBackdropPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+
       onBackButtonPress={onClose}
       onModalHide={() => onHidden?.()}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
@@ -71,8 +74,13 @@ export function Sheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.keyboardArea}
+        style={styles.fill}
       >
+        <Pressable
+          accessible={false}
+          onPress={hasForm ? Keyboard.dismiss : onClose}
+          style={styles.fill}
+        />
         <View onAccessibilityEscape={onClose} style={[styles.sheet, sheetStyle]}>
           <View style={[styles.handle, { backgroundColor: colors.border }]} />
           <Row style={styles.header}>
@@ -86,6 +94,7 @@ export function Sheet({
           </Row>
           {children}
         </View>
+        <MountLock />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -114,7 +123,7 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  fill: { flex: 1 },
   sheet: {
     flexShrink: 1,
     borderTopWidth: 1,

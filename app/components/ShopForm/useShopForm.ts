@@ -46,8 +46,14 @@ function createShopSchema(languageTag: string): z.ZodType<SaveShopRequest, ShopF
     .transform(({ pin, ...values }) => ({ ...values, ...pin }));
 }
 
-export function useShopForm(defaultValues: ShopFormInput): ShopForm {
+/** Fields that the vendor has not edited follow `values`, so a save cannot undo another phone's. */
+export function useShopForm(values: ShopFormInput): ShopForm {
   const { languageTag } = useServices().locale;
   const schema = useMemo(() => createShopSchema(languageTag), [languageTag]);
-  return useForm({ resolver: zodResolver(schema), defaultValues });
+  return useForm({
+    resolver: zodResolver(schema),
+    defaultValues: values,
+    values,
+    resetOptions: { keepDirtyValues: true },
+  });
 }

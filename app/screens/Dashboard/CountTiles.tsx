@@ -63,7 +63,9 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
         tone="info"
         label={t('common.unread')}
         count={dashboard.unreadThreadCount}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Inquiries' })}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Inquiries', params: { status: 'Open' } })
+        }
       />
     </Row>
   );

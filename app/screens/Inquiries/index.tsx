@@ -1,14 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, getPageItems, THREAD_STATUSES, type ThreadStatus } from '@/api';
+import { api, getPageItems, THREAD_STATUSES } from '@/api';
 import { ChipGroup, DataList, EmptyState, LargeHeader, Screen, ThreadRow } from '@/components';
+import type { TabScreenProps } from '@/navigation/types';
 import { selectDashboard, useAppSelector, useNow } from '@/store';
 
-export function InquiriesScreen(): ReactElement {
+export function InquiriesScreen({ navigation, route }: TabScreenProps<'Inquiries'>): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const [status, setStatus] = useState<ThreadStatus>('Open');
+  const { status } = route.params;
   const query = api.useListThreadPagesInfiniteQuery({ status });
   const dashboard = useAppSelector(selectDashboard);
 
@@ -24,7 +25,7 @@ export function InquiriesScreen(): ReactElement {
         <ChipGroup
           options={THREAD_STATUSES.map((value) => ({ value, label: t(`threadStatus.${value}`) }))}
           value={status}
-          onChange={setStatus}
+          onChange={(value) => navigation.setParams({ status: value })}
         />
       }
     >

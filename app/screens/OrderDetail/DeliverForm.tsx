@@ -24,7 +24,6 @@ export function DeliverForm({ order, onSubmit }: DeliverFormProps): ReactElement
 
   const deliverOrder = (): Promise<void> => onSubmit({ status: 'Delivered' });
   const deliverWithPayment = useSubmitHandler(form, async (request) => {
-    // The transition is queued first, because a rejected payment drops the transitions after it.
     await Promise.all([deliverOrder(), dispatch(queuePayment(order, request))]);
   });
 

@@ -28,13 +28,17 @@ export function SyncBanners({ orderId }: { orderId: string }): ReactElement {
   const [isRestocking, setIsRestocking] = useState(false);
   const shortProduct = useCatalogue().findProduct(stockRejection?.error.productId);
 
+  function describeDue(dueMinor: number): string {
+    return dueMinor > 0
+      ? t('payment.overpayment', { amount: formatMoney(dueMinor) })
+      : t('payment.alreadyPaid');
+  }
+
   function describeCause({ change, error }: Rejection): string {
     if (change.kind === 'transition') {
       return error.message;
     }
-    const reason = error.dueMinor
-      ? t('payment.overpayment', { amount: formatMoney(error.dueMinor) })
-      : error.message;
+    const reason = typeof error.dueMinor === 'number' ? describeDue(error.dueMinor) : error.message;
     return t('payment.rejected', { amount: formatMoney(change.request.amountMinor), reason });
   }
 

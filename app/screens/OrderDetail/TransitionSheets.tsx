@@ -30,6 +30,7 @@ export function TransitionSheets({
     targetStatus && canTransition(order.status, targetStatus) ? targetStatus : null;
   const sheetProps = {
     caption: joinCaption(t('order.title', { orderNo: order.orderNo }), order.customerName),
+    hasForm: true,
     onClose,
   };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getNextStatus, type OrderStatus } from '@/api';
 import { BackHeader, BlockSkeleton, QueryFallback, ScrollScreen, StatusBadge } from '@/components';
 import type { StackScreenProps } from '@/navigation/types';
-import { useFormatter, useNow, useOrder } from '@/store';
+import { useFormatter, useMarkNoticesRead, useNow, useOrder } from '@/store';
 
 import { CustomerCard } from './CustomerCard';
 import { ItemsCard } from './ItemsCard';
@@ -24,6 +24,8 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
   const now = useNow();
   const { order, query } = useOrder(route.params.orderId);
   const [targetStatus, setTargetStatus] = useState<OrderStatus | null>(null);
+
+  useMarkNoticesRead(route.params.orderId);
 
   if (!order) {
     return (

@@ -27,7 +27,7 @@ function createEmptyInput(defaultLowStock: number): ProductFormInput {
   };
 }
 
-function convertToInput(product: Product, formatter: Formatter): ProductFormInput {
+export function convertToInput(product: Product, formatter: Formatter): ProductFormInput {
   return {
     name: product.name,
     description: product.description,

@@ -2,9 +2,11 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 
 import { api, getErrorResponse, type Product } from '@/api';
+import { useFormatter } from '@/store';
 
 import { getProductChanges } from './productChanges';
 import type { ProductForm, ProductValues } from './productSchema';
+import { convertToInput } from './useProductForm';
 
 interface ProductSaver {
   /** Creates or updates the product. Repeated calls create it only once. */
@@ -14,6 +16,7 @@ interface ProductSaver {
 }
 
 export function useSaveProduct(form: ProductForm, product: Product | undefined): ProductSaver {
+  const formatter = useFormatter();
   const [createProduct, creation] = api.useCreateProductMutation();
   const [updateProduct] = api.useUpdateProductMutation();
   const [fetchProduct] = api.useLazyGetProductQuery();
@@ -21,24 +24,20 @@ export function useSaveProduct(form: ProductForm, product: Product | undefined):
   // The state of the product that the vendor's edits are relative to.
   const baselineRef = useRef(product);
 
-  // The stock field follows sales made meanwhile, until the vendor edits it.
-  const stockPacks = product?.stockPacks;
-  const isStockEdited = Boolean(form.formState.dirtyFields.stockPacks);
+  // A field follows changes made elsewhere, such as a sale, until the vendor edits it.
   useEffect(() => {
-    if (baselineRef.current && stockPacks !== undefined && !isStockEdited) {
-      baselineRef.current = { ...baselineRef.current, stockPacks };
-      form.resetField('stockPacks', { defaultValue: String(stockPacks) });
+    if (!product) {
+      return;
     }
-  }, [form, isStockEdited, stockPacks]);
-
-  // Archiving and restoring change the visibility while the editor is open.
-  const visible = product?.visible;
-  useEffect(() => {
-    if (baselineRef.current && visible !== undefined) {
-      baselineRef.current = { ...baselineRef.current, visible };
-      form.resetField('visible', { defaultValue: visible });
+    const input = convertToInput(product, formatter);
+    for (const name of Object.keys(input) as (keyof ProductValues)[]) {
+      const baseline = baselineRef.current;
+      if (baseline && baseline[name] !== product[name] && !form.getFieldState(name).isDirty) {
+        baselineRef.current = { ...baseline, [name]: product[name] };
+        form.resetField(name, { defaultValue: input[name] });
+      }
     }
-  }, [form, visible]);
+  }, [form, formatter, product]);
 
   async function saveChanges(values: ProductValues, baseline: Product): Promise<Product> {
     const { id } = baseline;

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackHeader, QueryFallback, Screen, ScrollScreen } from '@/components';
 import type { StackScreenProps } from '@/navigation/types';
+import { useMarkNoticesRead } from '@/store';
 
 import { LinkedOrder } from './LinkedOrder';
 import { MessageList } from './MessageList';
@@ -17,6 +18,7 @@ export function ThreadScreen({ route }: StackScreenProps<'Thread'>): ReactElemen
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { thread, query } = useThread(route.params.threadId);
+  useMarkNoticesRead(route.params.threadId);
 
   if (!thread) {
     return (

@@ -65,6 +65,7 @@ export function OrderPayment({ payment, orderStatus, now }: OrderPaymentProps): 
         </Row>
       )}
       <Sheet
+        hasForm
         isVisible={openSheet === 'void'}
         title={t('payment.void.title')}
         caption={joinCaption(formatMoney(payment.amountMinor), methodLabel)}

@@ -54,7 +54,9 @@ export function PaymentsCard({ order, now }: PaymentsCardProps): ReactElement | 
         </Fragment>
       ))}
       <Sheet
-        isVisible={isRecording}
+        hasForm
+        isVisible={isRecording && dueMinor > 0}
+        onHidden={() => setIsRecording(false)}
         title={t('payment.record')}
         caption={joinCaption(t('order.title', { orderNo: order.orderNo }), describeBalance())}
         onClose={() => setIsRecording(false)}
