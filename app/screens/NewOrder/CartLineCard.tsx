@@ -3,7 +3,17 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { Badge, Card, FieldError, ListItem, ProductImage, Row, Stepper, Text } from '@/components';
+import {
+  Badge,
+  Banner,
+  Card,
+  FieldError,
+  ListItem,
+  ProductImage,
+  Row,
+  Stepper,
+  Text,
+} from '@/components';
 import { sizes, spacing, typography, useAppTheme } from '@/config';
 import { useFormatter } from '@/store';
 import { joinCaption } from '@/utils/text';
@@ -38,6 +48,15 @@ export function CartLineCard({ form, index, line, onRemove }: CartLineCardProps)
     }
   }
 
+  if (!line.isAvailable) {
+    return (
+      <Banner
+        title={name}
+        message={t('newOrder.unavailable')}
+        action={{ label: t('common.remove'), onPress: onRemove }}
+      />
+    );
+  }
   return (
     <Card style={styles.card}>
       <ListItem

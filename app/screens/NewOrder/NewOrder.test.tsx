@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildOrder,
@@ -6,6 +6,7 @@ import {
   fillFields,
   openTab,
   pressButton,
+  pressControl,
   renderApp,
   type RenderOptions,
 } from '../../../dev/testing';
@@ -28,7 +29,7 @@ async function renderNewOrder(options?: RenderOptions) {
 async function addProducts(...names: string[]) {
   await pressButton('Add products');
   for (const name of names) {
-    await userEvent.press(await screen.findByRole('checkbox', { name: new RegExp(name) }));
+    await pressControl('checkbox', new RegExp(name));
   }
   await pressButton('Done');
 }
@@ -61,6 +62,19 @@ describe('the cart', () => {
     await fillFields({ 'Packs of Roasted Almonds': '11' });
 
     expect(await screen.findByText('Only 10 in stock')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['deleted', []],
+    ['archived', [{ ...FIGS, archived: true }]],
+  ])('marks a line whose product was %s meanwhile', async (_change, products) => {
+    const { server } = await renderNewOrder();
+    await addProducts('Dried Figs');
+
+    server.state.products = products;
+    server.live.publishEvent({ type: 'product', id: FIGS.id });
+
+    expect(await screen.findByText(/Dried Figs.*No longer on sale/)).toBeOnTheScreen();
   });
 
   it('offers hidden products but not archived ones', async () => {
@@ -119,7 +133,7 @@ describe('placing the order', () => {
 
   it('succeeds from the same form after a failure', async () => {
     const { server } = await renderNewOrder({
-      setUpFaults: (faults) => faults.fail('POST /orders'),
+      setUpFaults: (faults) => faults.failRequests('POST /orders'),
     });
     await addProducts('Dried Figs');
     await fillFields(CUSTOMER_FIELDS);

@@ -8,6 +8,8 @@ import type { OrderForm } from './orderForm';
 
 export interface CartLine {
   product: Product;
+  /** False once the product has been deleted or archived. */
+  isAvailable: boolean;
   qty: number;
   lineMinor: number;
 }
@@ -31,9 +33,11 @@ export function useCart({ control }: OrderForm): Cart {
   const [items, feeText] = useWatch({ control, name: ['items', 'deliveryFeeMinor'] });
 
   const lines = items.map((item) => {
-    const product = findProduct(item.product.id) ?? item.product;
+    const currentProduct = findProduct(item.product.id);
+    const isAvailable = currentProduct !== undefined && !currentProduct.archived;
+    const product = currentProduct ?? item.product;
     const qty = getValueOrZero(parseNumber(item.qty, 0));
-    return { product, qty, lineMinor: qty * product.priceMinor };
+    return { product, isAvailable, qty, lineMinor: qty * product.priceMinor };
   });
   const productIds = lines.map((line) => line.product.id);
   const subtotalMinor = lines.reduce((sum, line) => sum + line.lineMinor, 0);
