@@ -51,8 +51,11 @@ BEGIN
             product.id,
             product.name || ' is '
                 || CASE product.stock_packs WHEN 0 THEN 'out of stock' ELSE 'running low' END,
-            product.stock_packs
-                || CASE product.stock_packs WHEN 1 THEN ' pack left' ELSE ' packs left' END
+            CASE product.stock_packs
+                WHEN 0 THEN 'Restock it to keep selling'
+                WHEN 1 THEN '1 pack left'
+                ELSE product.stock_packs || ' packs left'
+            END
         );
     END IF;
     RETURN NULL;

@@ -33,6 +33,19 @@ async fn reaching_the_threshold_creates_a_low_stock_notice() {
 }
 
 #[tokio::test]
+async fn selling_out_creates_a_notice_that_suggests_restocking() {
+    let (shop, product_id) = TestShop::spawn_with_product().await;
+
+    shop.place_confirmed_order(&[(product_id, 10)]).await;
+
+    let expected = json!({
+        "text": "Roasted Almonds is out of stock",
+        "detail": "Restock it to keep selling",
+    });
+    assert_fields(&shop.list_notices("lowStock").await[0], expected);
+}
+
+#[tokio::test]
 async fn stock_that_stays_low_creates_no_second_notice() {
     let (shop, product_id) = TestShop::spawn_with_product().await;
     shop.place_confirmed_order(&[(product_id, 7)]).await;
