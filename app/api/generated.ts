@@ -555,6 +555,7 @@ export type ErrorCode =
   | 'paymentNotVoidable'
   | 'paymentNotRefundable'
   | 'mailUnavailable'
+  | 'alreadySaved'
   | 'serviceUnavailable'
   | 'imageStorageUnavailable'
   | 'internalError';

@@ -71,6 +71,11 @@ pub enum ApiError {
     PaymentNotRefundable,
     #[error("Password reset is unavailable because this server cannot send email")]
     MailUnavailable,
+    #[error(
+        "Your earlier change was already saved, and stock is now {stock_packs}. \
+         Check the figures and save again if you need to"
+    )]
+    AlreadySaved { stock_packs: i32 },
 
     #[error("Anjeer is unavailable right now. Try again in a moment")]
     DatabaseUnavailable(#[source] sqlx::Error),

@@ -32,6 +32,7 @@ pub enum ErrorCode {
     PaymentNotVoidable,
     PaymentNotRefundable,
     MailUnavailable,
+    AlreadySaved,
     ServiceUnavailable,
     ImageStorageUnavailable,
     InternalError,
@@ -66,6 +67,7 @@ impl From<&ApiError> for ErrorCode {
             ApiError::PaymentNotVoidable => Self::PaymentNotVoidable,
             ApiError::PaymentNotRefundable => Self::PaymentNotRefundable,
             ApiError::MailUnavailable => Self::MailUnavailable,
+            ApiError::AlreadySaved { .. } => Self::AlreadySaved,
             ApiError::DatabaseUnavailable(_) => Self::ServiceUnavailable,
             ApiError::ImageStorageUnavailable(_) => Self::ImageStorageUnavailable,
             ApiError::Internal(_) => Self::InternalError,
@@ -98,7 +100,8 @@ impl ErrorCode {
             | Self::OrderCancelled
             | Self::PaymentNotVoidable
             | Self::PaymentNotRefundable
-            | Self::MailUnavailable => StatusCode::CONFLICT,
+            | Self::MailUnavailable
+            | Self::AlreadySaved => StatusCode::CONFLICT,
             Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
             // Not 503, which the app takes to mean that the whole server is unreachable.
             Self::ImageStorageUnavailable => StatusCode::INSUFFICIENT_STORAGE,

@@ -23,16 +23,19 @@ pub async fn adjust_stock(
         return Err(ApiError::from_field("packs", "Enter at least 1 pack"));
     }
     let stock_packs = lock_product(connection, shop_id, product_id).await?;
-    let key = request.idempotency_key.as_deref();
-    if queries::is_idempotency_key_used(connection, product_id, key).await? {
-        return Ok(());
-    }
-
     let (reason, delta_packs) = match request.reason {
         ManualStockReason::Restock => (StockReason::Restock, request.packs),
         ManualStockReason::StockCount => (StockReason::StockCount, request.packs - stock_packs),
         ManualStockReason::Spoilage => (StockReason::Spoilage, -request.packs),
     };
+
+    let key = request.idempotency_key.as_deref();
+    match queries::find_adjustment(connection, product_id, key).await? {
+        Some(saved) if saved.reason == reason && saved.packs == request.packs => return Ok(()),
+        // The form was edited after a lost response, so success would misreport what was saved.
+        Some(_) => return Err(ApiError::AlreadySaved { stock_packs }),
+        None => {}
+    }
     if delta_packs > 0 && stock_packs + delta_packs > MAX_PACK_COUNT {
         return Err(ApiError::from_field(
             "packs",

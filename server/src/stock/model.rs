@@ -8,7 +8,7 @@ use validator::Validate;
 
 use crate::http::input::{trim_optional_text, validate_idempotency_key, validate_pack_count};
 
-#[derive(Clone, Copy, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "stock_reason", rename_all = "camelCase")]
 pub enum StockReason {

@@ -1,7 +1,13 @@
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::model::StockChange;
+use super::model::{StockChange, StockReason};
+
+/// A manual change as the vendor entered it.
+pub struct SavedAdjustment {
+    pub reason: StockReason,
+    pub packs: i32,
+}
 
 pub async fn list_stock_changes(
     pool: &PgPool,
@@ -27,21 +33,22 @@ pub async fn list_stock_changes(
     .await
 }
 
-pub async fn is_idempotency_key_used(
+pub async fn find_adjustment(
     connection: &mut PgConnection,
     product_id: Uuid,
     idempotency_key: Option<&str>,
-) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
+) -> sqlx::Result<Option<SavedAdjustment>> {
+    sqlx::query_as!(
+        SavedAdjustment,
         r#"
-        SELECT EXISTS (
-            SELECT FROM stock_changes
-            WHERE product_id = $1 AND idempotency_key = $2
-        ) AS "exists!"
+        SELECT reason AS "reason: _",
+            CASE reason WHEN 'stockCount' THEN balance_packs ELSE abs(delta_packs) END AS "packs!"
+        FROM stock_changes
+        WHERE product_id = $1 AND idempotency_key = $2
         "#,
         product_id,
         idempotency_key,
     )
-    .fetch_one(connection)
+    .fetch_optional(connection)
     .await
 }

@@ -51,7 +51,7 @@ async fn list_stock_changes(
     request_body = CreateStockChangeRequest,
     responses(
         (status = CREATED, body = Product),
-        (status = CONFLICT, body = ErrorBody, description = "insufficientStock"),
+        (status = CONFLICT, body = ErrorBody, description = "insufficientStock, alreadySaved"),
     ),
 )]
 async fn create_stock_change(

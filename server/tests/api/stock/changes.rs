@@ -61,6 +61,37 @@ async fn repeated_idempotency_key_changes_stock_once() {
 }
 
 #[tokio::test]
+async fn repeat_of_each_reason_succeeds() {
+    let (shop, product_id) = TestShop::spawn_with_product().await;
+
+    for reason in ["restock", "spoilage", "stockCount"] {
+        let request = json!({"reason": reason, "packs": 4, "idempotencyKey": reason});
+        let first_response = shop.post_stock_change(product_id, request.clone()).await;
+
+        let second_response = shop.post_stock_change(product_id, request).await;
+
+        assert_eq!(second_response.expect_success(), first_response.body);
+    }
+}
+
+#[tokio::test]
+async fn repeated_idempotency_key_with_other_values_is_rejected() {
+    let (shop, product_id) = TestShop::spawn_with_product().await;
+    let build_request =
+        |reason, packs| json!({"reason": reason, "packs": packs, "idempotencyKey": "key"});
+    shop.post_stock_change(product_id, build_request("restock", 5))
+        .await
+        .expect_success();
+
+    for request in [build_request("restock", 6), build_request("spoilage", 5)] {
+        let response = shop.post_stock_change(product_id, request).await;
+
+        response.assert_error(409, "alreadySaved");
+        assert_eq!(shop.get_stock(product_id).await, 15);
+    }
+}
+
+#[tokio::test]
 async fn history_shows_the_note() {
     let (shop, product_id) = TestShop::spawn_with_product().await;
     let request = json!({"reason": "spoilage", "packs": 2, "note": " Damp sack "});
