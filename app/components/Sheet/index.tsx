@@ -54,7 +54,6 @@ export function Sheet({
   return (
     <Modal
       isVisible={isVisible}
-
       onBackButtonPress={onClose}
       onModalHide={() => onHidden?.()}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}

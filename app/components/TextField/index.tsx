@@ -61,7 +61,6 @@ export function TextField({
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}
           autoCorrect={isPassword ? false : undefined}
-
           right={isPassword ? revealButton : suffixAffix}
           keyboardAppearance={dark ? 'dark' : 'light'}
           outlineColor={colors.card}

@@ -24,6 +24,7 @@ export function DeliverForm({ order, onSubmit }: DeliverFormProps): ReactElement
 
   const deliverOrder = (): Promise<void> => onSubmit({ status: 'Delivered' });
   const deliverWithPayment = useSubmitHandler(form, async (request) => {
+    // Queued together, so that a killed app cannot have stored one without the other.
     await Promise.all([deliverOrder(), dispatch(queuePayment(order, request))]);
   });
 

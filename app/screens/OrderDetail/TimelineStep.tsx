@@ -47,7 +47,7 @@ export function TimelineStep({
           color={reachedAt ? 'onPrimary' : 'secondaryText'}
         />
       </View>
-      <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
         {t(`orderStatus.${status}`)}
       </Text>
       {reachedAt ? (

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.field,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
   methodLabel: { flex: 1, fontSize: 14, lineHeight: 18 },
