@@ -71,7 +71,10 @@ export async function startServer(
     stdio: 'inherit',
   });
   const exit = once(child, 'exit');
-  await waitForPorts([port]);
+  await Promise.race([waitForPorts([port]), exit]);
+  if (child.exitCode !== null) {
+    throw new Error(`${binaryPath} exited with status ${child.exitCode} during start-up`);
+  }
 
   return {
     url: `http://127.0.0.1:${port}`,
