@@ -4,6 +4,7 @@ import {
   getText,
   goBack,
   openNewestOrder,
+  openPlacedOrder,
   openTab,
   signIn,
   waitForStoredText,
@@ -28,9 +29,7 @@ test('acceptance 12: a dispatch made offline reaches the server on reconnect', a
   shop,
   api,
 }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2, ['Confirmed']);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Confirmed');
+  const order = await openPlacedOrder(page, shop, ['Confirmed']);
   await context.setOffline(true);
   await dispatchOrder(page);
   await expect(getText(page, 'Offline · 1 change will be sent when you reconnect')).toBeVisible();
@@ -46,9 +45,7 @@ test('a queued transition moves the order to its new tab, marked as waiting', as
   context,
   shop,
 }) => {
-  await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  await openPlacedOrder(page, shop);
   await context.setOffline(true);
 
   await getButton(page, 'Confirm order').click();

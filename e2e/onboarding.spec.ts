@@ -3,7 +3,7 @@ import {
   getButton,
   getHeading,
   getText,
-  register,
+  registerAccount,
   submitSignIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -12,7 +12,7 @@ test('acceptance 1: a new vendor sets up a shop and sees an empty Dashboard', as
   page,
   credentials,
 }) => {
-  await register(page, credentials);
+  await registerAccount(page, credentials);
 
   await fillFields(page, {
     'Shop name': 'Kashmir Dry Fruits',
@@ -31,7 +31,7 @@ test('acceptance 1: a new vendor sets up a shop and sees an empty Dashboard', as
 });
 
 test('registration rejects an email that has an account', async ({ page, shop }) => {
-  await register(page, shop.credentials);
+  await registerAccount(page, shop.credentials);
 
   await expect(page.getByRole('alert')).toHaveText(/already/);
 });

@@ -4,6 +4,7 @@ import {
   getText,
   goBack,
   openNewestOrder,
+  openPlacedOrder,
   openTab,
   recordPayment,
   signIn,
@@ -15,9 +16,7 @@ test('acceptance 9: a partial payment is accepted and an overpayment is refused'
   shop,
   api,
 }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  const order = await openPlacedOrder(page, shop);
 
   await recordPayment(page, '1000.00');
   await recordPayment(page, '1500.00');
@@ -46,9 +45,7 @@ test('a storefront payment updates the listed order live', async ({ page, shop }
 });
 
 test('a mistyped payment is voided and recorded again', async ({ page, shop, api }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  const order = await openPlacedOrder(page, shop);
   await recordPayment(page, '240');
 
   await getButton(page, 'Void').click();

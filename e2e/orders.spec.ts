@@ -7,6 +7,7 @@ import {
   goBack,
   openNewestOrder,
   openOrders,
+  openPlacedOrder,
   openTab,
   signIn,
 } from './support/actions';
@@ -113,9 +114,7 @@ test('an order that is confirmed, dispatched and delivered counts in today’s s
   page,
   shop,
 }) => {
-  await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  await openPlacedOrder(page, shop);
 
   await getButton(page, 'Confirm order').click();
   await dispatchOrder(page);
@@ -127,9 +126,7 @@ test('an order that is confirmed, dispatched and delivered counts in today’s s
 });
 
 test('a double tap on the action button makes one transition', async ({ page, shop }) => {
-  await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  await openPlacedOrder(page, shop);
 
   await getButton(page, 'Confirm order').dblclick();
 

@@ -8,6 +8,7 @@ import {
   openNewestOrder,
   openOrder,
   openOrders,
+  openPlacedOrder,
   recordPayment,
   signIn,
 } from './support/actions';
@@ -19,9 +20,7 @@ test('a payment whose response is lost is recorded once after a restart', async 
   shop,
   api,
 }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  const order = await openPlacedOrder(page, shop);
   await dropResponses(page, '**/orders/*/payments');
   await Promise.all([page.waitForEvent('requestfailed'), recordPayment(page, '1000')]);
   await killApp(page);
@@ -64,9 +63,7 @@ test('queued transitions skip those that another phone has made', async ({
   shop,
   api,
 }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  const order = await openPlacedOrder(page, shop);
   await context.setOffline(true);
   await getButton(page, 'Confirm order').click();
   await dispatchOrder(page);
@@ -100,9 +97,7 @@ test('a queued dispatch is rejected when another phone has cancelled the order',
   shop,
   api,
 }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2, ['Confirmed']);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Confirmed');
+  const order = await openPlacedOrder(page, shop, ['Confirmed']);
   await context.setOffline(true);
   await dispatchOrder(page);
   await api.updateOrderStatus(order.id, { status: 'Cancelled', cancelReason: 'Ordered twice' });
@@ -119,9 +114,7 @@ test('a queued payment is rejected when another phone has collected part of it',
   shop,
   api,
 }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  const order = await openPlacedOrder(page, shop);
   await context.setOffline(true);
   await recordPayment(page, '2400');
   await api.createPayment(order.id, { amountMinor: 1000_00, method: 'wallet' });

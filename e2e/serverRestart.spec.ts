@@ -1,5 +1,5 @@
 import { type RunningServer, startServer } from '../dev/backend/server';
-import { getButton, getText, openNewestOrder, openTab, signIn } from './support/actions';
+import { getButton, getText, openPlacedOrder, openTab, signIn } from './support/actions';
 import { getServerSettings, getStackVariable } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { startPreview } from './support/previewServer';
@@ -32,9 +32,7 @@ test('a change queued while the server is down arrives after its restart', async
   shop,
   api,
 }) => {
-  const order = await shop.placeOrder(await shop.createProduct(), 2);
-  await signIn(page, shop.credentials);
-  await openNewestOrder(page, 'Pending');
+  const order = await openPlacedOrder(page, shop);
   await server.stop();
   await getButton(page, 'Confirm order').click();
   await expect(getText(page, 'Waiting to send')).toBeVisible();

@@ -16,7 +16,6 @@ import type {
   Shop,
   Thread,
   UpdateOrderStatusRequest,
-  UpdateProductRequest,
   UpdateThreadRequest,
   VoidPaymentRequest,
 } from '@/api/generated';
@@ -49,10 +48,6 @@ export class ApiClient {
 
   getProduct(productId: string): Promise<Product> {
     return this.sendRequest('GET', `/products/${productId}`);
-  }
-
-  updateProduct(productId: string, request: UpdateProductRequest): Promise<Product> {
-    return this.sendRequest('PATCH', `/products/${productId}`, request);
   }
 
   async uploadProductImage(productId: string, filePath: string): Promise<Product> {

@@ -19,28 +19,28 @@ export class Faults {
   };
 
   /** Holds requests until `clear` is called, so that no test depends on a timer. */
-  delay(route: Route): void {
+  delayRequests(route: Route): void {
     this.intercept(route, (_request, _response, next) => this.delayedRequests.push(next));
   }
 
-  fail(route: Route, status = 500): void {
-    this.refuse(route, SERVER_ERROR, status);
+  failRequests(route: Route, status = 500): void {
+    this.rejectRequests(route, SERVER_ERROR, status);
   }
 
   /** Fails the next request, then removes every fault. */
-  failOnce(route: Route, status: number): void {
+  failNextRequest(route: Route, status: number): void {
     this.intercept(route, (_request, response) => {
       this.clear();
       response.status(status).json(SERVER_ERROR);
     });
   }
 
-  refuse(route: Route, body: ErrorBody, status = 409): void {
+  rejectRequests(route: Route, body: ErrorBody, status = 409): void {
     this.intercept(route, (_request, response) => response.status(status).json(body));
   }
 
   /** Lets the route do its work, but closes the connection before it can answer. */
-  dropResponse(route: Route): void {
+  dropResponses(route: Route): void {
     this.intercept(route, (request, _response, next) => {
       request.socket.destroy();
       next();

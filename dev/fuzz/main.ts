@@ -1,13 +1,12 @@
-import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Client } from 'pg';
 
 import { ApiClient } from '../backend/apiClient';
 import { SERVER_DIRECTORY } from '../backend/config';
-import { createTemporaryDatabase, dropDatabase, withDatabase } from '../backend/database';
 import { runCommand } from '../backend/runCommand';
-import { prepareServerBinary, startServer } from '../backend/server';
+import { prepareServerBinary } from '../backend/server';
+import { withTemporaryServer } from '../backend/temporaryServer';
 import { seedDemoShop } from '../demo/seed';
 import { DEMO_CREDENTIALS } from '../demo/shop';
 import { runScript } from '../scripts/runScript';
@@ -37,12 +36,8 @@ async function prepareShop(serverUrl: string, database: Client): Promise<Record<
 }
 
 runScript(async () => {
-  const binaryPath = await prepareServerBinary();
-  const databaseUrl = await createTemporaryDatabase();
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'anjeer-fuzz-'));
-  const server = await startServer(binaryPath, { databaseUrl, imageDirectory: temporaryDirectory });
-  try {
-    const env = await withDatabase(databaseUrl, (database) => prepareShop(server.url, database));
+  await withTemporaryServer(await prepareServerBinary(), async (server, database) => {
+    const env = await prepareShop(server.url, database);
     const args = [
       `--config-file=${path.join(__dirname, 'schemathesis.toml')}`,
       'run',
@@ -51,10 +46,7 @@ runScript(async () => {
       `--checks=${CHECKS.join(',')}`,
       ...process.argv.slice(2),
     ];
-    await runCommand('schemathesis', args, { cwd: temporaryDirectory, env });
-  } finally {
-    await server.stop();
-    await dropDatabase(databaseUrl);
-    await rm(temporaryDirectory, { recursive: true });
-  }
+    // Schemathesis writes its caches to the working directory.
+    await runCommand('schemathesis', args, { cwd: tmpdir(), env });
+  });
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, type Role } from 'react-native';
 
 import type { TabParamList } from '@/navigation/types';
 
@@ -44,8 +44,12 @@ export function retryWithoutFaults(server: FakeServer): Promise<void> {
   });
 }
 
+export function pressControl(role: Role, name: string | RegExp): Promise<void> {
+  return pressElement(() => screen.getByRole(role, { name }));
+}
+
 export function selectOption(name: string): Promise<void> {
-  return pressElement(() => screen.getByRole('radio', { name }));
+  return pressControl('radio', name);
 }
 
 export function openTab(name: keyof TabParamList): Promise<void> {

@@ -7,6 +7,8 @@ const THIRD_PARTY_MESSAGES = [
   // react-native-web reports what React Native libraries ask of it.
   /^Animated: `useNativeDriver` is not supported/,
   /^BackHandler is not supported on web/,
+  // Its TouchableWithoutFeedback, the backdrop of every sheet, predates React 19.
+  /^Accessing element\.ref was removed/,
 ];
 
 /** Returns a list that collects the app's own console warnings and errors from now on. */

@@ -8,13 +8,13 @@ import {
   getButton,
   getText,
   openTab,
-  register,
+  registerAccount,
   submitSignIn,
 } from '../support/actions';
 import { captureScreen } from './captureScreen';
 
 async function fillShopSetup(page: Page, credentials: Credentials): Promise<void> {
-  await register(page, credentials);
+  await registerAccount(page, credentials);
   await fillFields(page, {
     'Shop name': DEMO_SHOP.name,
     'Contact phone': DEMO_SHOP.phone,

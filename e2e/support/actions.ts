@@ -2,6 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Credentials, OrderStatus } from '@/api/generated';
 
+import type { InsertedOrder } from '../../dev/storefront/contract';
+import type { TestShop } from './TestShop';
+
 export const TAB_NAMES = ['Dashboard', 'Orders', 'Products', 'Inquiries', 'Settings'] as const;
 
 type TabName = (typeof TAB_NAMES)[number];
@@ -44,7 +47,7 @@ export async function signIn(page: Page, credentials: Credentials): Promise<void
   await expect(getText(page, 'Today’s sales')).toBeVisible();
 }
 
-export async function register(page: Page, { email, password }: Credentials): Promise<void> {
+export async function registerAccount(page: Page, { email, password }: Credentials): Promise<void> {
   await page.goto('/');
   await getButton(page, 'Create an account').click();
   await fillFields(page, { Email: email, Password: password });
@@ -70,6 +73,18 @@ export async function openOrders(page: Page, status: OrderStatus): Promise<void>
 export async function openNewestOrder(page: Page, status: OrderStatus): Promise<void> {
   await openOrders(page, status);
   await getButton(page, /#\d+/).first().click();
+}
+
+/** Places an order of 2 × Roasted Almonds for ₹2,400.00, signs in and opens it. */
+export async function openPlacedOrder(
+  page: Page,
+  shop: TestShop,
+  transitions: OrderStatus[] = [],
+): Promise<InsertedOrder> {
+  const order = await shop.placeOrder(await shop.createProduct(), 2, transitions);
+  await signIn(page, shop.credentials);
+  await openNewestOrder(page, transitions.at(-1) ?? 'Pending');
+  return order;
 }
 
 export async function openOrder(page: Page, orderNo: number): Promise<void> {

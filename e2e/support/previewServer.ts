@@ -9,9 +9,14 @@ import { getStackVariable } from './environment';
 function getViteConfig(): InlineConfig {
   return {
     root: path.join(ROOT_DIRECTORY, 'dev/preview'),
+    mode: process.env.NODE_ENV,
     // A failed build still throws. The proxy would log each socket that a closing page resets.
     logLevel: 'silent',
-    build: { outDir: path.join(getStackVariable('E2E_DIRECTORY'), 'preview') },
+    build: {
+      outDir: path.join(getStackVariable('E2E_DIRECTORY'), 'preview'),
+      // In development, React Navigation warns about minified component names.
+      minify: process.env.NODE_ENV !== 'development',
+    },
   };
 }
 

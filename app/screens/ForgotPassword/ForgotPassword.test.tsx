@@ -37,7 +37,7 @@ it.each([
 it('says so when the server cannot send mail', async () => {
   const message = 'Password reset is unavailable';
   const { server } = await renderApp({ sessionToken: null });
-  server.faults.refuse('POST /auth/password-reset', { code: 'mailUnavailable', message });
+  server.faults.rejectRequests('POST /auth/password-reset', { code: 'mailUnavailable', message });
 
   await requestCode();
 

@@ -42,7 +42,7 @@ describe('in the background', () => {
 
   it('shows a system notification without any request', async () => {
     const { server, services } = await renderNotifications();
-    server.faults.delay('GET /*path');
+    server.faults.delayRequests('GET /*path');
 
     server.live.publishNotice(NOTICE);
 

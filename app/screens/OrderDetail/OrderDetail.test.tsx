@@ -33,7 +33,7 @@ it('shows times in the shop’s zone on a phone in another zone', async () => {
 
 it('shows a confirmation before the server answers', async () => {
   const { server } = await renderOrderDetail();
-  server.faults.delay('POST /orders/:id/status');
+  server.faults.delayRequests('POST /orders/:id/status');
 
   await pressButton('Confirm order');
 
@@ -42,7 +42,7 @@ it('shows a confirmation before the server answers', async () => {
 
 it('returns to Pending and says why when a confirmation is rejected', async () => {
   const { server } = await renderOrderDetail();
-  server.faults.refuse('POST /orders/:id/status', STOCK_ERROR);
+  server.faults.rejectRequests('POST /orders/:id/status', STOCK_ERROR);
 
   await pressButton('Confirm order');
 
@@ -52,7 +52,7 @@ it('returns to Pending and says why when a confirmation is rejected', async () =
 
 it('removes a rejection when it is dismissed', async () => {
   const { server } = await renderOrderDetail();
-  server.faults.refuse('POST /orders/:id/status', STOCK_ERROR);
+  server.faults.rejectRequests('POST /orders/:id/status', STOCK_ERROR);
   await pressButton('Confirm order');
 
   await pressButton('Dismiss');

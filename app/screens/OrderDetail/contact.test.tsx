@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import {
@@ -6,6 +6,7 @@ import {
   buildPayment,
   buildShop,
   pressButton,
+  pressControl,
   renderOrderDetail,
 } from '../../../dev/testing';
 
@@ -30,7 +31,7 @@ it('gives a national number the shop’s country code for WhatsApp', async () =>
 it('opens the address in maps', async () => {
   const { services } = await renderOrderDetail(buildOrder({ deliveryAddress: '#4 Mill Road' }));
 
-  await userEvent.press(screen.getByRole('link', { name: /Mill Road/ }));
+  await pressControl('link', /Mill Road/);
 
   expect(services.links.openedUrls).toEqual(['https://maps.apple.com/?q=%234%20Mill%20Road']);
 });

@@ -41,7 +41,7 @@ it('clears a rejected confirmation by restocking', async () => {
     OPTIONS,
   );
   const message = 'Not enough stock for Roasted Almonds';
-  server.faults.refuse('POST /orders/:id/status', {
+  server.faults.rejectRequests('POST /orders/:id/status', {
     code: 'insufficientStock',
     message,
     productId: ALMONDS.id,

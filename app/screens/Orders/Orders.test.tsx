@@ -16,7 +16,7 @@ it('lists only the orders of the selected status', async () => {
 it('shows a skeleton until the orders arrive', async () => {
   const { server } = await renderOrders({
     orders: [buildOrder()],
-    setUpFaults: (faults) => faults.delay('GET /orders'),
+    setUpFaults: (faults) => faults.delayRequests('GET /orders'),
   });
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 
@@ -26,7 +26,9 @@ it('shows a skeleton until the orders arrive', async () => {
 });
 
 it('loads the orders on Retry after a failure', async () => {
-  const { server } = await renderOrders({ setUpFaults: (faults) => faults.fail('GET /orders') });
+  const { server } = await renderOrders({
+    setUpFaults: (faults) => faults.failRequests('GET /orders'),
+  });
   await screen.findByText('Couldn’t load this');
 
   await retryWithoutFaults(server);

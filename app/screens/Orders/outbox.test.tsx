@@ -15,7 +15,7 @@ async function confirmOrder(customerName: RegExp) {
 
 it('flags a rejected change in the list until it is dismissed', async () => {
   const { server } = await renderOrders({ orders: ORDERS });
-  server.faults.refuse('POST /orders/first/status', {
+  server.faults.rejectRequests('POST /orders/first/status', {
     code: 'invalidTransition',
     message: 'Too late',
   });
@@ -31,7 +31,7 @@ it('flags a rejected change in the list until it is dismissed', async () => {
 
 it.each([429, 503])('retries a change that was answered with %d', async (status) => {
   const { server } = await renderOrders({ orders: ORDERS });
-  server.faults.failOnce('POST /orders/first/status', status);
+  server.faults.failNextRequest('POST /orders/first/status', status);
 
   await confirmOrder(/Meera Nair/);
 
@@ -41,7 +41,7 @@ it.each([429, 503])('retries a change that was answered with %d', async (status)
 describe('a change that keeps failing with 500', () => {
   async function renderSuspendedChange() {
     const app = await renderOrders({ orders: ORDERS });
-    app.server.faults.fail('POST /orders/first/status');
+    app.server.faults.failRequests('POST /orders/first/status');
     await confirmOrder(/Meera Nair/);
     await screen.findByText('Order #1048 needs your attention');
     return app;

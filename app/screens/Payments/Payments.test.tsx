@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { Button } from 'react-native';
 
 import type { Order, Payment } from '@/api';
-import type { DateDialogProps } from '@/services';
 
 import {
   buildOrder,
   buildPayment,
+  createDatePicker,
   pressButton,
   renderApp,
   type RenderOptions,
@@ -67,10 +66,7 @@ it('applies a date preset', async () => {
 });
 
 it('moves the start of the range back to an earlier end', async () => {
-  const Dialog = ({ onSelect }: DateDialogProps) => (
-    <Button title="OK" onPress={() => onSelect('2025-06-01')} />
-  );
-  await renderPayments([JUNE_ORDER], { services: { datePicker: { Dialog } } });
+  await renderPayments([JUNE_ORDER], { services: { datePicker: createDatePicker('2025-06-01') } });
 
   await pressButton('Choose dates');
   await pressButton(/\bTo\b/);
@@ -88,7 +84,7 @@ it('shows the refunds that are due', async () => {
 
 it('loads on Retry after a failure', async () => {
   const { server } = await renderPayments([buildPaidOrder({})], {
-    setUpFaults: (faults) => faults.fail('GET /payments'),
+    setUpFaults: (faults) => faults.failRequests('GET /payments'),
   });
   await screen.findByText('Couldn’t load this');
 

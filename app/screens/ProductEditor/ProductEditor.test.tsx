@@ -51,7 +51,7 @@ it.each([
 it('shows the server’s error for a duplicate name', async () => {
   const { server } = await renderProductEditor();
   const message = 'You already have a product with this name';
-  server.faults.refuse('PATCH /products/:id', {
+  server.faults.rejectRequests('PATCH /products/:id', {
     code: 'duplicateName',
     message,
     fieldErrors: { name: message },
@@ -65,7 +65,7 @@ it('shows the server’s error for a duplicate name', async () => {
 
 it('keeps what was typed when the server is unreachable', async () => {
   const { server } = await renderProductEditor();
-  server.faults.fail('PATCH /products/:id', 503);
+  server.faults.failRequests('PATCH /products/:id', 503);
 
   await fillFields({ Name: 'Smoked Almonds' });
   await pressButton('Save product');

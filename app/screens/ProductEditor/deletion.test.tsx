@@ -43,7 +43,7 @@ it('says why a product on an open order was archived instead', async () => {
 
 it('shows a failed deletion in the sheet', async () => {
   const { server } = await renderProductEditor();
-  server.faults.fail('DELETE /products/:id');
+  server.faults.failRequests('DELETE /products/:id');
 
   await pressButton('Delete product');
   await pressButton('Delete');

@@ -39,7 +39,7 @@ it('blocks spoiling more packs than are in stock', async () => {
 
 it('keeps the count when the server is unreachable', async () => {
   const { server } = await renderProductEditor();
-  server.faults.fail('POST /products/:id/stock-changes', 503);
+  server.faults.failRequests('POST /products/:id/stock-changes', 503);
   await pressButton('Adjust stock');
 
   await fillFields({ 'packs received': '24' });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton, renderApp } from '../../../dev/testing';
 
-async function register(password = 'long-enough') {
+async function registerAccount(password = 'long-enough') {
   await pressButton('Create an account');
   await fillFields({ Email: 'new@example.com', Password: password });
   await pressButton('Create account');
@@ -11,7 +11,7 @@ async function register(password = 'long-enough') {
 it('leads a new account to Shop Setup', async () => {
   await renderApp({ sessionToken: null });
 
-  await register();
+  await registerAccount();
 
   expect(await screen.findByRole('heading', { name: 'Set up your shop' })).toBeOnTheScreen();
 });
@@ -19,7 +19,7 @@ it('leads a new account to Shop Setup', async () => {
 it('requires a password of 8 characters', async () => {
   await renderApp({ sessionToken: null });
 
-  await register('7-chars');
+  await registerAccount('7-chars');
 
   expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
 });
@@ -27,13 +27,13 @@ it('requires a password of 8 characters', async () => {
 it('shows the server’s error for an email that is taken', async () => {
   const { server } = await renderApp({ sessionToken: null });
   const message = 'This email already has an account';
-  server.faults.refuse('POST /auth/register', {
+  server.faults.rejectRequests('POST /auth/register', {
     code: 'emailTaken',
     message,
     fieldErrors: { email: message },
   });
 
-  await register();
+  await registerAccount();
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });

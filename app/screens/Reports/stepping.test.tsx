@@ -66,7 +66,7 @@ it('opens the picked date', async () => {
 
 it('keeps the title with its own figures while the next period loads', async () => {
   const { server } = await renderReports(OPTIONS);
-  server.faults.delay('GET /reports');
+  server.faults.delayRequests('GET /reports');
 
   await selectOption('Week');
 
@@ -76,7 +76,7 @@ it('keeps the title with its own figures while the next period loads', async () 
 
 it('loads the selected period on Retry after a failure', async () => {
   const { server } = await renderReports(OPTIONS);
-  server.faults.fail('GET /reports');
+  server.faults.failRequests('GET /reports');
   await selectOption('Week');
   await screen.findByText(/Something went wrong/);
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { darkPalette } from '@/config';
 
@@ -7,8 +7,10 @@ import {
   buildOrder,
   openTab,
   pressButton,
+  pressControl,
   pressSheetButton,
   renderApp,
+  selectOption,
 } from '../../../dev/testing';
 
 it('ends the session on the server when the vendor signs out', async () => {
@@ -24,7 +26,7 @@ it('ends the session on the server when the vendor signs out', async () => {
 
 it('warns about queued changes before signing out', async () => {
   const { server } = await renderApp({ orders: [buildOrder()] });
-  server.faults.delay('POST /orders/:id/status');
+  server.faults.delayRequests('POST /orders/:id/status');
   await pressButton(/Meera Nair/);
   await pressButton('Confirm order');
   await pressButton('Back');
@@ -39,7 +41,7 @@ it('saves a toggle without changing the others', async () => {
   const { server } = await renderApp();
   await openTab('Settings');
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Low stock' }));
+  await pressControl('switch', 'Low stock');
 
   await waitFor(() =>
     expect(server.state.shop.notificationPrefs).toEqual({
@@ -52,10 +54,12 @@ it('saves a toggle without changing the others', async () => {
 });
 
 it('restores a toggle that could not be saved', async () => {
-  await renderApp({ setUpFaults: (faults) => faults.fail('PATCH /shop/notification-prefs', 503) });
+  await renderApp({
+    setUpFaults: (faults) => faults.failRequests('PATCH /shop/notification-prefs', 503),
+  });
   await openTab('Settings');
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Low stock' }));
+  await pressControl('switch', 'Low stock');
 
   await screen.findByText(/This needs a connection/);
   expect(screen.getByRole('switch', { name: 'Low stock' })).toBeChecked();
@@ -84,7 +88,7 @@ it('applies the dark appearance', async () => {
   await openTab('Settings');
 
   await pressButton(/Appearance/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await selectOption('Dark');
 
   expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({
     color: darkPalette.text,

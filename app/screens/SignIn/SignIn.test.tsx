@@ -33,7 +33,7 @@ it('says that the credentials are wrong', async () => {
 
 it('keeps what was typed when the server is unreachable', async () => {
   const { server } = await renderApp({ sessionToken: null });
-  server.faults.fail('POST /auth/login', 503);
+  server.faults.failRequests('POST /auth/login', 503);
 
   await signIn();
 

@@ -38,7 +38,7 @@ it('cannot send a blank reply', async () => {
 
 it('keeps the text of a failed reply', async () => {
   const { server } = await renderThread();
-  server.faults.fail('POST /threads/:id/messages');
+  server.faults.failRequests('POST /threads/:id/messages');
 
   await fillFields({ 'Write a reply': 'By 5 pm.' });
   await pressButton('Send');
@@ -49,7 +49,7 @@ it('keeps the text of a failed reply', async () => {
 
 it('retries a reply whose response was lost without a duplicate', async () => {
   const { server } = await renderThread();
-  server.faults.dropResponse('POST /threads/:id/messages');
+  server.faults.dropResponses('POST /threads/:id/messages');
   await fillFields({ 'Write a reply': 'By 5 pm.' });
   await pressButton('Send');
   await screen.findByText(/This needs a connection/);
@@ -62,7 +62,7 @@ it('retries a reply whose response was lost without a duplicate', async () => {
 
 it('leaves the thread unread when its messages cannot be shown', async () => {
   const { server } = await renderThread(buildThread(), {
-    setUpFaults: (faults) => faults.fail('GET /threads/:id/messages'),
+    setUpFaults: (faults) => faults.failRequests('GET /threads/:id/messages'),
   });
 
   expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();

@@ -1,9 +1,11 @@
 import { Router } from 'express';
 
 import type { Dashboard } from '@/api/generated';
+import { getDueMinor } from '@/api/paymentRules';
+import { matchesProductFilter } from '@/api/productRules';
 
 import type { FakeServerState } from '../state';
-import { getDueMinor, listNewestOrders } from './orders';
+import { listNewestOrders } from './orders';
 
 /** Counts every Delivered order as today's: calendar arithmetic belongs to the real server. */
 function getDashboard(state: FakeServerState): Dashboard {
@@ -18,8 +20,7 @@ function getDashboard(state: FakeServerState): Dashboard {
     unreadThreadCount: state.threads.filter((thread) => thread.unreadForVendor > 0).length,
     unreadNoticeCount: state.notices.filter((notice) => !notice.read).length,
     productCount: products.length,
-    lowStockCount: products.filter((product) => product.stockPacks <= product.lowStockThreshold)
-      .length,
+    lowStockCount: products.filter((product) => matchesProductFilter(product, 'lowStock')).length,
     latestOrders: listNewestOrders(state).slice(0, 5),
     outstandingMinor: dueAmounts.reduce((sum, dueMinor) => sum + dueMinor, 0),
     outstandingOrderCount: dueAmounts.length,

@@ -6,21 +6,15 @@ import type {
   OrderCounts,
   UpdateOrderStatusRequest,
 } from '@/api/generated';
+import { compareNewestFirst } from '@/api/orderRules';
+import { getDueMinor, getRefundDueMinor } from '@/api/paymentRules';
 
 import { findById, HttpError } from '../errors';
 import { getPage } from '../pagination';
 import type { FakeServerState } from '../state';
 
 export function listNewestOrders(state: FakeServerState): Order[] {
-  return [...state.orders].sort((left, right) => right.orderNo - left.orderNo);
-}
-
-export function getDueMinor(order: Order): number {
-  return order.status === 'Cancelled' ? 0 : order.totalMinor - order.paidMinor;
-}
-
-export function getRefundDueMinor(order: Order): number {
-  return order.status === 'Cancelled' ? order.paidMinor : 0;
+  return [...state.orders].sort(compareNewestFirst);
 }
 
 function matchesFilter(order: Order, { status, search, balance }: ListOrdersApiArg): boolean {

@@ -46,7 +46,7 @@ it('keeps a refund due when it cannot be sent', async () => {
   const { server } = await renderOrderDetail(
     buildOrder({ status: 'Cancelled', payments: [buildPayment()] }),
   );
-  server.faults.fail('POST /payments/:id/refund', 503);
+  server.faults.failRequests('POST /payments/:id/refund', 503);
 
   await pressButton('Mark refunded');
   await pressButton('Yes, it’s refunded');

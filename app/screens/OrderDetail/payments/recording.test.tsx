@@ -1,10 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildOrder,
   buildPayment,
   fillFields,
   pressButton,
+  pressControl,
   renderOrderDetail,
   selectOption,
 } from '../../../../dev/testing';
@@ -35,7 +36,7 @@ it('sends the amount, method and reference', async () => {
 
 it('counts one payment when Save is tapped twice on a slow link', async () => {
   const { server } = await renderOrderDetail();
-  server.faults.delay('POST /orders/:id/payments');
+  server.faults.delayRequests('POST /orders/:id/payments');
   await pressButton('Record payment');
   await fillFields({ Amount: '1000' });
   const saveButton = screen.getByRole('button', { name: 'Save payment' });
@@ -49,7 +50,7 @@ it('counts one payment when Save is tapped twice on a slow link', async () => {
 
 it('says what is due when another payment reached the server first', async () => {
   const { server } = await renderOrderDetail();
-  server.faults.refuse('POST /orders/:id/payments', {
+  server.faults.rejectRequests('POST /orders/:id/payments', {
     code: 'overpayment',
     message: 'This is more than is due',
     dueMinor: 400_00,
@@ -67,7 +68,7 @@ it('records the amount due together with the delivery', async () => {
   const { server } = await renderOrderDetail(buildOrder({ status: 'Dispatched' }));
   await pressButton('Mark delivered');
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Record a payment too' }));
+  await pressControl('switch', 'Record a payment too');
   await pressButton('Yes, it’s delivered');
 
   await waitFor(() =>

@@ -121,7 +121,7 @@ describe('saving', () => {
     const { server, storedProduct } = await renderEditor(FIVE_URLS);
     await runPhotoAction(1, 'Remove photo');
     await addPhoto();
-    server.faults.delay(UPLOAD_ROUTE);
+    server.faults.delayRequests(UPLOAD_ROUTE);
 
     await pressButton('Save product');
 
@@ -142,7 +142,7 @@ describe('saving', () => {
     const { server } = await renderEditor([URL_A]);
     await addPhoto();
     await addPhoto();
-    server.faults.delay(UPLOAD_ROUTE);
+    server.faults.delayRequests(UPLOAD_ROUTE);
 
     await pressButton('Save product');
 
@@ -150,7 +150,9 @@ describe('saving', () => {
   });
 
   it('creates one product when a failed upload is retried', async () => {
-    const { server } = await renderApp({ setUpFaults: (faults) => faults.fail(UPLOAD_ROUTE) });
+    const { server } = await renderApp({
+      setUpFaults: (faults) => faults.failRequests(UPLOAD_ROUTE),
+    });
     await pressButton('Add product');
     await fillFields({
       Name: 'Figs',
@@ -173,7 +175,7 @@ describe('saving', () => {
     const { server, storedProduct } = await renderEditor([URL_A]);
     await addPhoto();
     await runPhotoAction(2, 'Make it the cover');
-    server.faults.fail('PUT /products/:id/images');
+    server.faults.failRequests('PUT /products/:id/images');
     await pressButton('Save product');
     await screen.findByText('Something went wrong');
 

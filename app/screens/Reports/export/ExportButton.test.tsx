@@ -19,7 +19,7 @@ it.each([
 });
 
 it('shows progress while the file is prepared', async () => {
-  await renderReports({ setUpFaults: (faults) => faults.delay('GET /reports/export') });
+  await renderReports({ setUpFaults: (faults) => faults.delayRequests('GET /reports/export') });
   await pressButton('Export');
 
   await pressButton(/Delivered orders/);
@@ -30,7 +30,7 @@ it('shows progress while the file is prepared', async () => {
 });
 
 it('shows a failure in the sheet', async () => {
-  await renderReports({ setUpFaults: (faults) => faults.fail('GET /reports/export') });
+  await renderReports({ setUpFaults: (faults) => faults.failRequests('GET /reports/export') });
   await pressButton('Export');
 
   await pressButton(/Delivered orders/);
