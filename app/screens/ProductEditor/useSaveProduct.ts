@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 
-import { api, getErrorResponse, type Product } from '@/api';
+import { api, getErrorResponse, isUnreachableError, type Product } from '@/api';
 import { useFormatter } from '@/store';
 
 import { getProductChanges } from './productChanges';
@@ -39,6 +39,17 @@ export function useSaveProduct(form: ProductForm, product: Product | undefined):
     }
   }, [form, formatter, product]);
 
+  async function createBaseline(values: ProductValues): Promise<Product> {
+    // A retry keeps the opening stock of the attempt before it, which may have succeeded and
+    // sold packs since. Only a change by the vendor then counts as an edit of the stock.
+    const unansweredRequest = isUnreachableError(creation.error)
+      ? creation.originalArgs?.createProductRequest
+      : undefined;
+    const stockPacks = unansweredRequest?.stockPacks ?? values.stockPacks;
+    const createProductRequest = { ...values, stockPacks, idempotencyKey };
+    return { ...(await createProduct({ createProductRequest }).unwrap()), stockPacks };
+  }
+
   async function saveChanges(values: ProductValues, baseline: Product): Promise<Product> {
     const { id } = baseline;
     const updateProductRequest = getProductChanges(values, baseline);
@@ -60,9 +71,7 @@ export function useSaveProduct(form: ProductForm, product: Product | undefined):
   async function saveProduct(values: ProductValues): Promise<Product> {
     // After a lost response, the repeat returns the first attempt's product. Edits made since
     // then differ from it, and follow as an update.
-    baselineRef.current ??= await createProduct({
-      createProductRequest: { ...values, idempotencyKey },
-    }).unwrap();
+    baselineRef.current ??= await createBaseline(values);
     const savedProduct = await saveChanges(values, baselineRef.current);
     baselineRef.current = { ...savedProduct, ...values };
     return savedProduct;
