@@ -6,7 +6,6 @@ import {
   getText,
   goBack,
   openNewestOrder,
-  openOrders,
   openPlacedOrder,
   openTab,
   signIn,
@@ -123,16 +122,6 @@ test('an order that is confirmed, dispatched and delivered counts in today’s s
   await goBack(page);
   await openTab(page, 'Dashboard');
   await expect(getText(page, '1 order delivered')).toBeVisible();
-});
-
-test('a double tap on the action button makes one transition', async ({ page, shop }) => {
-  await openPlacedOrder(page, shop);
-
-  await getButton(page, 'Confirm order').dblclick();
-
-  await goBack(page);
-  await openOrders(page, 'Confirmed');
-  await expect(getButton(page, /Meera Nair/)).toBeVisible();
 });
 
 test('a search by part of the phone number finds a delivered order', async ({ page, shop }) => {

@@ -124,3 +124,21 @@ test('a queued payment is rejected when another phone has collected part of it',
   await expect(getText(page, /wasn’t recorded\. Only ₹1,400\.00 is due/)).toBeVisible();
   await expect(getText(page, '₹1,000.00 paid')).toBeVisible();
 });
+
+test('a rejected payment does not drop the delivery queued after it', async ({
+  page,
+  context,
+  shop,
+  api,
+}) => {
+  const order = await openPlacedOrder(page, shop, ['Confirmed', 'Dispatched']);
+  await context.setOffline(true);
+  await recordPayment(page, '2400');
+  await deliverOrder(page);
+  await shop.payOrder(order);
+
+  await context.setOffline(false);
+
+  await expect(getText(page, /This order is already paid in full/)).toBeVisible();
+  await expect.poll(() => api.getOrder(order.id)).toMatchObject({ status: 'Delivered' });
+});

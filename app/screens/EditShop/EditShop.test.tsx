@@ -37,3 +37,32 @@ it('asks before discarding an edit', async () => {
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
+
+describe('after another phone changes an edited and an untouched field', () => {
+  async function renderConcurrentEdit() {
+    const shop = buildShop();
+    const app = await renderEditShop(shop);
+    await fillFields({ 'Shop name': 'Valley Nuts' });
+    app.server.state.shop = { ...shop, name: 'Hill Nuts', addressText: '5 Lake Road' };
+    app.server.live.publishEvent({ type: 'shop', id: shop.id });
+    await screen.findByDisplayValue('5 Lake Road');
+    return app;
+  }
+
+  it('saves the edited field and keeps the other change', async () => {
+    const { server } = await renderConcurrentEdit();
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Shop profile saved');
+    expect(server.state.shop).toMatchObject({ name: 'Valley Nuts', addressText: '5 Lake Road' });
+  });
+
+  it('still asks before discarding the edit', async () => {
+    await renderConcurrentEdit();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+});

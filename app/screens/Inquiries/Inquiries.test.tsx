@@ -32,3 +32,14 @@ it('raises the tab badge on a live event', async () => {
 
   expect(await screen.findByLabelText('Inquiries, 2 waiting')).toBeOnTheScreen();
 });
+
+it('opens on the open threads from the Dashboard’s Unread tile', async () => {
+  await renderApp({ threads: [buildThread()] });
+  await openTab('Inquiries');
+  await pressButton('Resolved');
+  await openTab('Dashboard');
+
+  await pressButton(/Unread/);
+
+  expect(await screen.findByText('Meera Nair')).toBeOnTheScreen();
+});

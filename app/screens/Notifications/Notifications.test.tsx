@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildNotice,
@@ -56,4 +56,18 @@ it('marks all notices read', async () => {
   await pressButton('Mark all read');
 
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+it('marks only an order’s own notices read when the order is opened', async () => {
+  const orderNotices = [
+    buildNotice({ refId: 'order' }),
+    buildNotice({ type: 'payment', refId: 'order' }),
+  ];
+  const { server } = await renderApp({ ...RECORDS, notices: [...orderNotices, buildNotice()] });
+
+  await pressButton(/#1048/);
+
+  await waitFor(() =>
+    expect(server.state.notices.map(({ read }) => read)).toEqual([true, true, false]),
+  );
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildOrder,
@@ -11,6 +11,11 @@ import {
 
 const ALMONDS = buildProduct({ stockPacks: 3 });
 const OPTIONS = { products: [ALMONDS] };
+const STOCK_ERROR = {
+  code: 'insufficientStock',
+  message: 'Not enough stock for Roasted Almonds',
+  productId: ALMONDS.id,
+} as const;
 
 it('flags a Pending line that stock cannot cover', async () => {
   await renderOrderDetail(buildOrder({ items: [buildOrderItem(ALMONDS, 4)] }), OPTIONS);
@@ -40,12 +45,7 @@ it('clears a rejected confirmation by restocking', async () => {
     buildOrder({ items: [buildOrderItem(ALMONDS, 4)] }),
     OPTIONS,
   );
-  const message = 'Not enough stock for Roasted Almonds';
-  server.faults.rejectRequests('POST /orders/:id/status', {
-    code: 'insufficientStock',
-    message,
-    productId: ALMONDS.id,
-  });
+  server.faults.rejectRequests('POST /orders/:id/status', STOCK_ERROR);
   await pressButton('Confirm order');
 
   await pressButton('Restock');
@@ -53,5 +53,18 @@ it('clears a rejected confirmation by restocking', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Roasted Almonds now has 9 in stock')).toBeOnTheScreen();
-  expect(screen.queryByText(message)).not.toBeOnTheScreen();
+  expect(screen.queryByText(STOCK_ERROR.message)).not.toBeOnTheScreen();
+});
+
+it('clears a rejected confirmation once another phone confirms the order', async () => {
+  const order = buildOrder();
+  const { server } = await renderOrderDetail(order);
+  server.faults.rejectRequests('POST /orders/:id/status', STOCK_ERROR);
+  await pressButton('Confirm order');
+  await screen.findByText(STOCK_ERROR.message);
+
+  server.state.orders = [buildOrder({ id: order.id, status: 'Confirmed' })];
+  server.live.publishEvent({ type: 'order', id: order.id });
+
+  await waitFor(() => expect(screen.queryByText(STOCK_ERROR.message)).not.toBeOnTheScreen());
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOrder, fillFields, pressButton, renderOrders } from '../../../dev/testing';
+import { buildOrder, fillFields, openTab, pressButton, renderOrders } from '../../../dev/testing';
 
 const ORDERS = [
   buildOrder(),
@@ -37,4 +37,14 @@ it('returns to the selected status when the search is cleared', async () => {
   await pressButton('Clear search');
 
   expect(await screen.findByText('Meera Nair')).toBeOnTheScreen();
+});
+
+it('clears the search on leaving the tab', async () => {
+  await renderOrders({ orders: ORDERS });
+  await searchOrders('Imran');
+
+  await openTab('Dashboard');
+  await openTab('Orders');
+
+  expect(screen.getByLabelText('Order number, name or phone')).toHaveDisplayValue('');
 });

@@ -53,3 +53,23 @@ it('says when a search finds nothing', async () => {
 
   expect(screen.getByText('No products found')).toBeOnTheScreen();
 });
+
+it('clears the search on leaving the tab', async () => {
+  await renderProducts();
+  await fillFields({ 'Search products': 'saffron' });
+
+  await openTab('Dashboard');
+  await openTab('Products');
+
+  expect(screen.getByLabelText('Search products')).toHaveDisplayValue('');
+});
+
+it('keeps the search while one of its results is open', async () => {
+  await renderProducts();
+  await fillFields({ 'Search products': 'fig' });
+
+  await pressButton(/Figs/);
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Search products')).toHaveDisplayValue('fig');
+});
