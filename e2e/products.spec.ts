@@ -11,6 +11,7 @@ import {
   signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { dropResponses, restoreApi } from './support/network';
 
 const ALMOND_FIELDS = {
   Name: 'Roasted Almonds',
@@ -84,4 +85,25 @@ test('a delivered order keeps the name of a deleted product', async ({ page, sho
   await expect(getText(page, 'Add your first product')).toBeVisible();
   await openNewestOrder(page, 'Delivered');
   await expect(getText(page, 'Roasted Almonds')).toBeVisible();
+});
+
+test('repeating a creation whose response was lost keeps a sale made meanwhile', async ({
+  page,
+  shop,
+  api,
+}) => {
+  await signIn(page, shop.credentials);
+  await openNewProduct(page);
+  await fillFields(page, ALMOND_FIELDS);
+  await dropResponses(page, '**/api/products');
+  await getButton(page, 'Save product').click();
+  await expect(getText(page, /This needs a connection/)).toBeVisible();
+  const { items: products } = await api.listProducts();
+  await shop.placeOrder(products[0], 2, ['Confirmed']);
+  await restoreApi(page);
+
+  await getButton(page, 'Save product').click();
+
+  await expect(getHeading(page, 'Products')).toBeVisible();
+  expect(await api.listProducts()).toMatchObject({ items: [{ stockPacks: 8 }] });
 });
