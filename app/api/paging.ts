@@ -1,3 +1,5 @@
+const MAX_NEXT_PAGE_ATTEMPTS = 4;
+
 interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -10,9 +12,14 @@ export interface QueryState {
   refetch: () => PromiseLike<{ error?: unknown }>;
 }
 
-export interface PagedQueryState extends QueryState {
+interface PagingResult {
+  data?: { pages: unknown[] };
+  error?: unknown;
   hasNextPage: boolean;
-  fetchNextPage: () => PromiseLike<unknown>;
+}
+
+export interface PagedQueryState extends QueryState, PagingResult {
+  fetchNextPage: () => PromiseLike<PagingResult>;
 }
 
 export type Cursor = string | null;
@@ -24,4 +31,15 @@ export const cursorPagingOptions = {
 
 export function getPageItems<Item>(data: { pages: Page<Item>[] } | undefined): Item[] | undefined {
   return data?.pages.flatMap((page) => page.items);
+}
+
+/** RTK Query ignores `fetchNextPage` while a refetch is running, so it is repeated after one. */
+export async function loadNextPage(query: PagedQueryState): Promise<void> {
+  const pageCount = query.data?.pages.length;
+  for (let attemptCount = 0; attemptCount < MAX_NEXT_PAGE_ATTEMPTS; attemptCount += 1) {
+    const { data, error, hasNextPage } = await query.fetchNextPage();
+    if (error || !hasNextPage || data?.pages.length !== pageCount) {
+      return;
+    }
+  }
 }

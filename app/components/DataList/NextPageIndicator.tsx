@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { PagedQueryState } from '@/api';
+import { loadNextPage, type PagedQueryState } from '@/api';
 import { sizes, useAppTheme } from '@/config';
 
 import { TextButton } from '../TextButton';
@@ -21,7 +21,7 @@ export function NextPageIndicator({ query }: { query: PagedQueryState }): ReactE
       />
     );
   }
-  return <TextButton label={t('common.loadMore')} onPress={query.fetchNextPage} />;
+  return <TextButton label={t('common.loadMore')} onPress={() => loadNextPage(query)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
-import type { PagedQueryState, QueryState } from '@/api';
+import { loadNextPage, type PagedQueryState, type QueryState } from '@/api';
 import { spacing } from '@/config';
 
 import { Column } from '../Layout';
@@ -57,7 +57,7 @@ export function DataList<Item extends { id: string }>({
       renderItem={renderCell}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={hasNextPage && items ? <NextPageIndicator query={query} /> : null}
-      onEndReached={hasNextPage ? () => void query.fetchNextPage() : undefined}
+      onEndReached={hasNextPage ? () => void loadNextPage(query) : undefined}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"

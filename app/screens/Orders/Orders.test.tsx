@@ -74,3 +74,19 @@ it('appends the next page', async () => {
   expect(await screen.findByText('Imran Sheikh')).toBeOnTheScreen();
   expect(screen.getByText('Meera Nair')).toBeOnTheScreen();
 });
+
+it('appends the next page when the end is reached during a refetch', async () => {
+  const order = buildOrder();
+  const { server } = await renderOrders({
+    pageSize: 1,
+    orders: [order, buildOrder({ orderNo: 1001, customerName: 'Imran Sheikh' })],
+  });
+  await screen.findByText('Load more');
+  server.faults.delayRequests('GET /orders');
+  server.live.publishEvent({ type: 'order', id: order.id });
+
+  fireEvent(await screen.findByLabelText('Loading'), 'endReached');
+  server.faults.clear();
+
+  expect(await screen.findByText('Imran Sheikh')).toBeOnTheScreen();
+});

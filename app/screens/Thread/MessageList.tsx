@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
-import { api, getPageItems, type Message, type Thread } from '@/api';
+import { api, getPageItems, loadNextPage, type Message, type Thread } from '@/api';
 import { Caption, Column, EmptyState, NextPageIndicator, QueryFallback } from '@/components';
 import { spacing } from '@/config';
 import { selectIsOffline, useAppSelector, useFormatter, useIsAppActive, useNow } from '@/store';
@@ -71,7 +71,7 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
       inverted
       data={messages}
       renderItem={renderMessage}
-      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+      onEndReached={query.hasNextPage ? () => void loadNextPage(query) : undefined}
       ListFooterComponent={query.hasNextPage ? <NextPageIndicator query={query} /> : null}
       contentContainerStyle={styles.content}
     />
