@@ -1,5 +1,3 @@
-const MAX_NEXT_PAGE_ATTEMPTS = 4;
-
 interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -36,10 +34,8 @@ export function getPageItems<Item>(data: { pages: Page<Item>[] } | undefined): I
 /** RTK Query ignores `fetchNextPage` while a refetch is running, so it is repeated after one. */
 export async function loadNextPage(query: PagedQueryState): Promise<void> {
   const pageCount = query.data?.pages.length;
-  for (let attemptCount = 0; attemptCount < MAX_NEXT_PAGE_ATTEMPTS; attemptCount += 1) {
-    const { data, error, hasNextPage } = await query.fetchNextPage();
-    if (error || !hasNextPage || data?.pages.length !== pageCount) {
-      return;
-    }
-  }
+  let result: PagingResult;
+  do {
+    result = await query.fetchNextPage();
+  } while (result.hasNextPage && !result.error && result.data?.pages.length === pageCount);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOrder, pressButton, renderOrders, retryWithoutFaults } from '../../../dev/testing';
 
@@ -85,7 +85,7 @@ it('appends the next page when the end is reached during a refetch', async () =>
   server.faults.delayRequests('GET /orders');
   server.live.publishEvent({ type: 'order', id: order.id });
 
-  fireEvent(await screen.findByLabelText('Loading'), 'endReached');
+  await waitFor(() => void fireEvent(screen.getByLabelText('Loading'), 'endReached'));
   server.faults.clear();
 
   expect(await screen.findByText('Imran Sheikh')).toBeOnTheScreen();
